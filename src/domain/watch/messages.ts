@@ -32,7 +32,7 @@ export type DisplayState = z.infer<typeof displayStateSchema>;
 export const PHONE_UNAVAILABLE_STATE: DisplayState = {
   status: 'unavailable',
   title: 'Open the app on your phone',
-  detail: 'Keep the phone unlocked and nearby.',
+  detail: 'Keep it unlocked and nearby.',
   progress: null,
   action: null,
   haptic: null,
