@@ -23,3 +23,5 @@ export interface LensCapabilities {
   sensorWidth: number;
   sensorHeight: number;
 }
+
+export const LENS_LABELS: Record<Lens, string> = { ultraWide: 'Ultra wide', wide: 'Wide', tele: 'Tele' };

@@ -1,0 +1,69 @@
+import { formatBytes, formatCompact, formatLuminance, formatPercent, formatShutter } from './formatNumber';
+
+const english = {
+  languageTag: 'en-US',
+  decimalSeparator: '.',
+  groupingSeparator: ',',
+  uses24HourClock: false,
+};
+const german = { languageTag: 'de-DE', decimalSeparator: ',', groupingSeparator: '.', uses24HourClock: true };
+
+describe('formatLuminance', () => {
+  it.each([
+    [3804.2, '3,800'],
+    [41, '41.0'],
+    [2.634, '2.63'],
+    [999.7, '1,000'],
+    [0.012345, '0.0123'],
+    [1234567, '1,230,000'],
+    [0, '0'],
+  ])('writes %d with three significant digits as %s', (cdm2, expectedText) => {
+    expect(formatLuminance(cdm2, english)).toBe(expectedText);
+  });
+
+  it('marks a lower bound', () => {
+    expect(formatLuminance(92010, english, true)).toBe('≥ 92,000');
+  });
+
+  it('uses the separators of the locale', () => {
+    expect([formatLuminance(3804, german), formatLuminance(2.634, german)]).toEqual(['3.800', '2,63']);
+  });
+});
+
+describe('formatCompact', () => {
+  it.each([
+    [10, '10'],
+    [0.5, '0.5'],
+    [5000.0001, '5,000'],
+  ])('writes %d without trailing zeros as %s', (value, expectedText) => {
+    expect(formatCompact(value, english)).toBe(expectedText);
+  });
+});
+
+describe('formatPercent', () => {
+  it('does not round a small positive fraction to zero', () => {
+    expect(formatPercent(0.00001, english)).toBe('< 0.1%');
+  });
+});
+
+describe('formatBytes', () => {
+  it.each([
+    [0, '0 B'],
+    [1_400_000_000, '1.4 GB'],
+    [41_200_000_000, '41 GB'],
+  ])('writes %d bytes as %s', (byteCount, expectedText) => {
+    expect(formatBytes(byteCount, english)).toBe(expectedText);
+  });
+});
+
+describe('formatShutter', () => {
+  it.each([
+    [1 / 8000, '1/8000'],
+    [0.0333, '1/30'],
+    [0.5, '1/2'],
+    [0.7, '0.7″'],
+    [1, '1″'],
+  ])('writes %d s as %s', (exposureSec, expectedText) => {
+    expect(formatShutter(exposureSec, english)).toBe(expectedText);
+  });
+});
