@@ -1,0 +1,36 @@
+import type { Services } from '../services';
+import { PersistedStore } from '../store/PersistedStore';
+import type { WorkflowContext } from './context';
+import { ProcessingQueue } from './processing/ProcessingQueue';
+import { purgeExpiredSessions } from './sessions/purgeSessions';
+import { recoverSessions } from './sessions/recoverSessions';
+import { SESSIONS_DIRECTORY, TEMPORARY_DIRECTORY } from './storagePaths';
+
+/** The loaded store and the workflows that run for as long as the app does. */
+export interface Runtime extends WorkflowContext {
+  processing: ProcessingQueue;
+  dispose(): Promise<void>;
+}
+
+/** Loads the store, repairs what the previous run left unfinished and starts the background workflows. */
+export async function startRuntime(services: Services): Promise<Runtime> {
+  const store = await PersistedStore.load(services.database);
+  const context = { services, store };
+
+  await services.fileSystem.remove(TEMPORARY_DIRECTORY);
+  await services.fileSystem.createDirectory(TEMPORARY_DIRECTORY);
+  await services.fileSystem.createDirectory(SESSIONS_DIRECTORY);
+  await recoverSessions(context);
+
+  const processing = new ProcessingQueue(context);
+  // A removal that fails stays in Recently deleted and is repeated at the next launch.
+  const purge = purgeExpiredSessions({ ...context, processing }).catch(() => undefined);
+
+  async function dispose(): Promise<void> {
+    await processing.dispose();
+    await purge;
+    await store.flushChanges();
+  }
+
+  return { ...context, processing, dispose };
+}

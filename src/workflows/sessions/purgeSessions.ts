@@ -1,0 +1,47 @@
+import { createTimestamp } from '../../domain/dateTime';
+import type { Session } from '../../domain/records/session';
+import { DELETED_SESSIONS_KEY } from '../../store/schema';
+import { deleteSessionRecords } from '../../store/sessionRecords';
+import type { WorkflowContext } from '../context';
+import type { ProcessingQueue } from '../processing/ProcessingQueue';
+import { getSessionDirectory } from '../storagePaths';
+
+export const RETENTION_DAYS = 30;
+const MS_PER_DAY = 86_400_000;
+
+type PurgeContext = WorkflowContext & { processing: ProcessingQueue };
+
+/** Returns the whole days, rounded up, until a session in Recently deleted is removed for good. */
+export function getRetentionDaysLeft({ deletedAt }: Session): number {
+  const elapsedMs = deletedAt === null ? 0 : Date.now() - Date.parse(deletedAt);
+  return Math.ceil(RETENTION_DAYS - elapsedMs / MS_PER_DAY);
+}
+
+/** Removes sessions and their files for good, one at a time so that the UI stays responsive. */
+export async function purgeSessions(
+  { services, store, processing }: PurgeContext,
+  sessionIds: string[],
+): Promise<void> {
+  for (const id of sessionIds) {
+    const session = store.getRecord('sessions', id);
+    if (!session) continue;
+    store.updateRecord('sessions', id, {
+      isPurging: true,
+      deletedAt: session.deletedAt ?? createTimestamp(),
+    });
+    await store.flushChanges();
+    await processing.waitForSession(id);
+    await services.fileSystem.remove(getSessionDirectory(id));
+    deleteSessionRecords(store, session);
+  }
+  await store.flushChanges();
+}
+
+/** Removes the sessions whose retention has ended, and those whose removal was interrupted. */
+export async function purgeExpiredSessions(context: PurgeContext): Promise<void> {
+  const expiredIds = context.store
+    .listIndexedRecords('sessionsByList', DELETED_SESSIONS_KEY)
+    .filter((session) => session.isPurging || getRetentionDaysLeft(session) <= 0)
+    .map((session) => session.id);
+  await purgeSessions(context, expiredIds);
+}
