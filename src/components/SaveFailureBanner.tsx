@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { describeFailure } from '../domain/errors/describeFailure';
+import { Banner } from '../ui/Banner';
+import { colors, spacing } from '../ui/tokens';
+import { useRuntime } from './RuntimeContext';
+
+/** Shown below every screen while changes cannot be saved. */
+export function SaveFailureBanner(): ReactElement | null {
+  const { store, services } = useRuntime();
+  const failure = useStore(store.saveFailure);
+  const { bottom } = useSafeAreaInsets();
+  if (!failure) return null;
+  return (
+    <View style={[styles.container, { paddingBottom: Math.max(bottom, spacing.lg) }]}>
+      <Banner
+        tone="danger"
+        message={`Your latest changes are not saved yet. ${describeFailure(failure, services.locale)}`}
+        action={{ label: 'Save again', onPress: () => store.saveInBackground() }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+});
