@@ -4,17 +4,8 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { DisplayState } from '../src/domain/watch/messages';
+import { colors } from '../src/ui/tokens';
 import type { FakeWatch } from '../test/fakes/watch';
-
-const colors = {
-  background: '#0B0B0D',
-  control: '#26262B',
-  text: '#F4F4F6',
-  textSecondary: '#9B9BA5',
-  accent: '#FFB547',
-  success: '#5FD99A',
-  danger: '#FF7A70',
-};
 
 const RING_SIZE = 72;
 const RING_RADIUS = 33;
@@ -25,7 +16,7 @@ const STATUS_ICONS = {
   capturing: { Icon: Aperture, color: colors.accent },
   finished: { Icon: Check, color: colors.success },
   failed: { Icon: TriangleAlert, color: colors.danger },
-  unavailable: { Icon: Smartphone, color: colors.textSecondary },
+  unavailable: { Icon: Smartphone, color: colors.secondaryText },
 };
 
 function StatusRing({ status, progress }: Pick<DisplayState, 'status' | 'progress'>): ReactElement {
@@ -97,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 52,
     borderWidth: 6,
-    borderColor: '#3A3A41',
+    borderColor: colors.border,
     backgroundColor: '#000000',
   },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
@@ -106,7 +97,7 @@ const styles = StyleSheet.create({
   longCount: { fontSize: 13 },
   message: { flex: 1, justifyContent: 'center' },
   title: { color: colors.text, fontSize: 16, fontWeight: '600', textAlign: 'center' },
-  detail: { marginTop: 2, color: colors.textSecondary, fontSize: 13, textAlign: 'center' },
+  detail: { marginTop: 2, color: colors.secondaryText, fontSize: 13, textAlign: 'center' },
   button: {
     alignSelf: 'stretch',
     height: 44,

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { useTableSelector } from '../../store/hooks';
+import { Dialog } from '../../ui/Dialog';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { RETENTION_DAYS } from '../../workflows/sessions/purgeSessions';
+import { useRuntime } from '../RuntimeContext';
+import { useDriveState } from './hooks';
+
+const LISTED_NAME_COUNT = 3;
+
+/** Asks before sync removes many sessions at once. */
+export function MissingSessionsDialog(): ReactElement | null {
+  const { sync } = useRuntime();
+  const sessionIds = useDriveState((state) => state.missingSessionIds);
+  const names = useTableSelector('sessions', (store) =>
+    sessionIds.slice(0, LISTED_NAME_COUNT).map((id) => store.getRecord('sessions', id)?.name),
+  );
+  if (sessionIds.length === 0) return null;
+
+  return (
+    <Dialog
+      title={`${sessionIds.length} sessions are gone from your cloud drive`}
+      message={`Remove them from this phone too? They stay in Recently deleted for ${RETENTION_DAYS} days. If you keep them, they upload again.`}
+      dismissLabel="Not now"
+      onDismiss={() => sync.postponeMissingSessions()}
+      actions={[
+        { label: 'Remove', variant: 'danger', onPress: () => sync.removeMissingSessions() },
+        { label: 'Keep on this phone', onPress: () => sync.keepMissingSessions() },
+      ]}
+    >
+      <Column gap="xs">
+        {names.map((name, index) => (
+          <Text key={sessionIds[index]} numberOfLines={1}>
+            {name}
+          </Text>
+        ))}
+        {sessionIds.length > names.length && (
+          <Text color="secondaryText">and {sessionIds.length - names.length} more</Text>
+        )}
+      </Column>
+    </Dialog>
+  );
+}
