@@ -5,10 +5,15 @@ import { sizeSchema } from './schemas';
 
 type FrameCommands = Pick<HdrEngine, 'inspectFrame' | 'meterFrame' | 'renderFrame'>;
 
+const meteringResultSchema = frameMeteringSchema
+  .pick({ peakSignal: true, shadowSignal: true, medianSignal: true, saturatedFraction: true })
+  .extend({ info: frameInfoSchema })
+  .transform(({ info, ...signals }) => ({ ...info, ...signals }));
+
 export function createFrameCommands({ execute, resolvePath }: CommandClient): FrameCommands {
   return {
     inspectFrame: ({ path }) => execute('inspectFrame', { path: resolvePath(path) }, frameInfoSchema),
-    meterFrame: ({ path }) => execute('meterFrame', { path: resolvePath(path) }, frameMeteringSchema),
+    meterFrame: ({ path }) => execute('meterFrame', { path: resolvePath(path) }, meteringResultSchema),
     renderFrame: ({ path, outputPath, maxSizePx }) =>
       execute(
         'renderFrame',
