@@ -4,8 +4,14 @@ import { format } from 'node:util';
 // `jest.spyOn(console, 'error').mockImplementation()`.
 let messages: string[] = [];
 
+// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks.
+const IGNORED_MESSAGE = '[Reanimated] Dependencies should only be used on the web';
+
 function recordMessage(...parts: unknown[]) {
-  messages.push(format(...parts));
+  const message = format(...parts);
+  if (!message.startsWith(IGNORED_MESSAGE)) {
+    messages.push(message);
+  }
 }
 
 beforeEach(() => {
