@@ -61,6 +61,12 @@ export function createFakeCamera(
     listeners.forEach((listener) => listener());
   }
 
+  function checkPermission(): void {
+    if (settings.permission !== 'granted') {
+      throw new AppError('cameraPermissionDenied', `The camera permission is ${settings.permission}`);
+    }
+  }
+
   function getCapabilities(lens: Lens | null): LensCapabilities {
     const capabilities = listLenses(settings).find((candidate) => candidate.lens === lens);
     if (!capabilities) {
@@ -124,11 +130,12 @@ export function createFakeCamera(
     async openSettings() {
       openSettingsCount++;
     },
-    getLenses: async () => listLenses(settings),
+    async getLenses() {
+      checkPermission();
+      return listLenses(settings);
+    },
     async open(lens) {
-      if (settings.permission !== 'granted') {
-        throw new AppError('cameraPermissionDenied', `The camera permission is ${settings.permission}`);
-      }
+      checkPermission();
       if (settings.fault === 'busy') {
         throw new AppError('cameraBusy', 'Injected fault busy');
       }
