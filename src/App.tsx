@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SaveFailureBanner } from './components/SaveFailureBanner';
+import { MissingSessionsDialog } from './components/sync/MissingSessionsDialog';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RuntimeProvider } from './RuntimeProvider';
 import { LaunchScreen } from './screens/launch/LaunchScreen';
@@ -22,6 +23,7 @@ export function App({ services }: { services: Services }): ReactElement {
     <RuntimeProvider runtime={runtime}>
       <RootNavigator />
       <SaveFailureBanner />
+      <MissingSessionsDialog />
     </RuntimeProvider>
   ) : (
     <LaunchScreen failure={failure} locale={services.locale} onRetry={retry} />

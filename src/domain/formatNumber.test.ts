@@ -1,12 +1,5 @@
+import { ENGLISH_LOCALE, GERMAN_LOCALE } from '../../test/support/locales';
 import { formatBytes, formatCompact, formatLuminance, formatPercent, formatShutter } from './formatNumber';
-
-const english = {
-  languageTag: 'en-US',
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  uses24HourClock: false,
-};
-const german = { languageTag: 'de-DE', decimalSeparator: ',', groupingSeparator: '.', uses24HourClock: true };
 
 describe('formatLuminance', () => {
   it.each([
@@ -18,15 +11,18 @@ describe('formatLuminance', () => {
     [1234567, '1,230,000'],
     [0, '0'],
   ])('writes %d with three significant digits as %s', (cdm2, expectedText) => {
-    expect(formatLuminance(cdm2, english)).toBe(expectedText);
+    expect(formatLuminance(cdm2, ENGLISH_LOCALE)).toBe(expectedText);
   });
 
   it('marks a lower bound', () => {
-    expect(formatLuminance(92010, english, true)).toBe('≥ 92,000');
+    expect(formatLuminance(92010, ENGLISH_LOCALE, true)).toBe('≥ 92,000');
   });
 
   it('uses the separators of the locale', () => {
-    expect([formatLuminance(3804, german), formatLuminance(2.634, german)]).toEqual(['3.800', '2,63']);
+    expect([formatLuminance(3804, GERMAN_LOCALE), formatLuminance(2.634, GERMAN_LOCALE)]).toEqual([
+      '3.800',
+      '2,63',
+    ]);
   });
 });
 
@@ -36,13 +32,13 @@ describe('formatCompact', () => {
     [0.5, '0.5'],
     [5000.0001, '5,000'],
   ])('writes %d without trailing zeros as %s', (value, expectedText) => {
-    expect(formatCompact(value, english)).toBe(expectedText);
+    expect(formatCompact(value, ENGLISH_LOCALE)).toBe(expectedText);
   });
 });
 
 describe('formatPercent', () => {
   it('does not round a small positive fraction to zero', () => {
-    expect(formatPercent(0.00001, english)).toBe('< 0.1%');
+    expect(formatPercent(0.00001, ENGLISH_LOCALE)).toBe('< 0.1%');
   });
 });
 
@@ -52,7 +48,7 @@ describe('formatBytes', () => {
     [1_400_000_000, '1.4 GB'],
     [41_200_000_000, '41 GB'],
   ])('writes %d bytes as %s', (byteCount, expectedText) => {
-    expect(formatBytes(byteCount, english)).toBe(expectedText);
+    expect(formatBytes(byteCount, ENGLISH_LOCALE)).toBe(expectedText);
   });
 });
 
@@ -64,6 +60,6 @@ describe('formatShutter', () => {
     [0.7, '0.7″'],
     [1, '1″'],
   ])('writes %d s as %s', (exposureSec, expectedText) => {
-    expect(formatShutter(exposureSec, english)).toBe(expectedText);
+    expect(formatShutter(exposureSec, ENGLISH_LOCALE)).toBe(expectedText);
   });
 });

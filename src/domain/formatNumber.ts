@@ -21,11 +21,15 @@ export function formatSignificant(value: number, locale: Locale, digitCount: num
   return formatNumber(rounded, locale, Math.min(Math.max(fractionDigitCount, 0), MAX_FRACTION_DIGITS));
 }
 
+/** Formats with as many decimals as the value has, up to six: "1,234.5". */
+export function formatExact(value: number, locale: Locale): string {
+  const fractionPart = value.toFixed(MAX_FRACTION_DIGITS).replace(/0+$/, '').split('.')[1] ?? '';
+  return formatNumber(value, locale, fractionPart.length);
+}
+
 /** Formats with up to three significant digits and no trailing zeros, for ticks and limits: "0.5", "5,000". */
 export function formatCompact(value: number, locale: Locale): string {
-  const rounded = Number(value.toPrecision(LUMINANCE_SIGNIFICANT_DIGITS));
-  const fractionPart = rounded.toFixed(MAX_FRACTION_DIGITS).replace(/0+$/, '').split('.')[1] ?? '';
-  return formatNumber(rounded, locale, fractionPart.length);
+  return formatExact(Number(value.toPrecision(LUMINANCE_SIGNIFICANT_DIGITS)), locale);
 }
 
 /** Formats a luminance without its unit. A clipped value is a lower bound: "≥ 92,000". */

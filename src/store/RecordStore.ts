@@ -42,6 +42,10 @@ export class RecordStore {
     return this.indexes.getSliceRowIds(index, key);
   }
 
+  hasIndexedRecords(index: IndexName, key: string): boolean {
+    return this.indexes.hasSlice(index, key);
+  }
+
   listIndexedRecords<Index extends IndexName>(index: Index, key: string): IndexedRecord<Index>[] {
     const table: (typeof INDEXES)[Index]['table'] = INDEXES[index].table;
     return this.listIndexedIds(index, key).flatMap((id) => this.getRecord(table, id) ?? []);

@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radii.sm,
+    pointerEvents: 'none',
   },
 });

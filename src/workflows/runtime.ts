@@ -5,10 +5,12 @@ import { ProcessingQueue } from './processing/ProcessingQueue';
 import { purgeExpiredSessions } from './sessions/purgeSessions';
 import { recoverSessions } from './sessions/recoverSessions';
 import { SESSIONS_DIRECTORY, TEMPORARY_DIRECTORY } from './storagePaths';
+import { CloudSync } from './sync/CloudSync';
 
 /** The loaded store and the workflows that run for as long as the app does. */
 export interface Runtime extends WorkflowContext {
   processing: ProcessingQueue;
+  sync: CloudSync;
   dispose(): Promise<void>;
 }
 
@@ -23,14 +25,16 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   await recoverSessions(context);
 
   const processing = new ProcessingQueue(context);
+  const sync = new CloudSync(context);
   // A removal that fails stays in Recently deleted and is repeated at the next launch.
   const purge = purgeExpiredSessions({ ...context, processing }).catch(() => undefined);
 
   async function dispose(): Promise<void> {
+    await sync.dispose();
     await processing.dispose();
     await purge;
     await store.flushChanges();
   }
 
-  return { ...context, processing, dispose };
+  return { ...context, processing, sync, dispose };
 }

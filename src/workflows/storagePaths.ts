@@ -12,7 +12,7 @@ export const TEMPORARY_DIRECTORY = 'temporary';
 export const FRAMES_DIRECTORY = 'frames';
 export const PREVIEWS_DIRECTORY = 'previews';
 export const HDR_FILE = 'image.hdr';
-export const COVERAGE_FILE = 'coverage.bin';
+export const COVERAGE_FILE = 'coverage.png';
 
 export interface PreviewPaths {
   toneMappedPath: StoragePath;
