@@ -8,8 +8,20 @@ import { encodeLuminance, type ColorTable } from './luminanceCode';
 export const rampSchema = z.enum(['turbo', 'inferno', 'magma', 'viridis']);
 export type Ramp = z.infer<typeof rampSchema>;
 
+export const RAMP_LABELS: Record<Ramp, string> = {
+  turbo: 'Turbo',
+  inferno: 'Inferno',
+  magma: 'Magma',
+  viridis: 'Viridis',
+};
+
 export const scaleTypeSchema = z.enum(['linear', 'log']);
 export type ScaleType = z.infer<typeof scaleTypeSchema>;
+
+export const SCALE_TYPE_OPTIONS: { value: ScaleType; label: string }[] = [
+  { value: 'linear', label: 'Linear' },
+  { value: 'log', label: 'Log' },
+];
 
 /** A luminance interval in cd/m², with `min < max`. */
 export const luminanceRangeSchema = z.object({ min: z.number().nonnegative(), max: z.number().positive() });

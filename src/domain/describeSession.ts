@@ -1,7 +1,10 @@
-import { formatNumber, formatPercent } from './formatNumber';
+import { formatDate } from './dateTime';
+import { formatNumber, formatPercent, formatSignificant } from './formatNumber';
+import type { View } from './geometry';
 import { LENS_LABELS } from './lens';
 import type { Locale } from './locale';
 import type { MergeReport } from './mergeReport';
+import type { Calibration } from './records/calibration';
 import type { Session } from './records/session';
 
 /** Smaller movements and fractions are within the merge's own uncertainty. */
@@ -24,6 +27,23 @@ export function describeSource(session: Session): string {
     return session.hdrPath === null ? 'No frames' : 'Imported HDR';
   }
   return `${session.lens === null ? 'Imported' : LENS_LABELS[session.lens]} · ${session.raw ? 'RAW' : 'JPEG'}`;
+}
+
+export function describeView({ projection, horizontalDeg, verticalDeg }: View): string {
+  const angles = `${Math.round(horizontalDeg)}° × ${Math.round(verticalDeg)}°`;
+  return projection === 'perspective' ? angles : `${angles} fisheye`;
+}
+
+/** Returns the factor and its origin; a profile is named with its date. */
+export function describeCalibration(
+  { source, factorK, profile, createdAt }: Calibration,
+  locale: Locale,
+): string {
+  if (source === 'import') return 'Calibrated before import';
+  const origin = profile
+    ? `“${profile.name}”, ${formatDate(profile.createdAt)}`
+    : `meter, ${formatDate(createdAt)}`;
+  return `k = ${formatSignificant(factorK, locale, 4)}, ${origin}`;
 }
 
 /** Puts a merge report into the user's words. */

@@ -10,12 +10,13 @@ interface CaptionButtonProps {
   label: string;
   icon: IconComponent;
   onPress: () => void;
+  isDisabled?: boolean;
 }
 
 /** A secondary action beside the primary button: an icon above its label. */
-export function CaptionButton({ label, icon, onPress }: CaptionButtonProps): ReactElement {
+export function CaptionButton({ label, icon, ...props }: CaptionButtonProps): ReactElement {
   return (
-    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.button}>
+    <Touchable accessibilityLabel={label} style={styles.button} {...props}>
       <Icon icon={icon} size={22} />
       <Text variant="caption" maxFontSizeMultiplier={1.3}>
         {label}

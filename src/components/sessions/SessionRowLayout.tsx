@@ -15,7 +15,7 @@ interface SessionRowLayoutProps {
   accessory?: ReactNode;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
   onLongPress?: () => void;
 }
 
@@ -35,17 +35,19 @@ export function SessionRowLayout({
 }: SessionRowLayoutProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Pressable
-        role={isChecked === undefined ? 'button' : 'checkbox'}
-        aria-checked={isChecked}
-        aria-label={`${title}, ${subtitle}`}
-        onPress={onPress}
-        onLongPress={onLongPress}
-        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
-      />
+      {onPress && (
+        <Pressable
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          aria-label={`${title}, ${subtitle}`}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        />
+      )}
       <View style={styles.passive}>{thumbnail}</View>
       <View style={styles.details}>
-        <View aria-hidden style={styles.passive}>
+        <View aria-hidden={onPress !== undefined} style={styles.passive}>
           <Text variant="headline" numberOfLines={2}>
             {title}
           </Text>
@@ -59,7 +61,9 @@ export function SessionRowLayout({
           </Row>
         )}
       </View>
-      <View style={[styles.accessory, isChecked !== undefined && styles.passive]}>{accessory}</View>
+      {accessory && (
+        <View style={[styles.accessory, isChecked !== undefined && styles.passive]}>{accessory}</View>
+      )}
     </View>
   );
 }

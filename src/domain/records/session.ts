@@ -117,3 +117,7 @@ export function createSession(
     ...fields,
   };
 }
+
+export function getTotalSizeBytes(sessions: Session[]): number {
+  return sessions.reduce((totalBytes, session) => totalBytes + session.sizeBytes, 0);
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import Aperture from 'lucide-react-native/icons/aperture';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useServices } from '../../components/RuntimeContext';
+import { useUnmergedPreview } from '../../components/sessions/useFramePreview';
+import type { Session } from '../../domain/records/session';
+import { Icon } from '../../ui/Icon';
+import { colors, radii } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { getPreviewPaths } from '../../workflows/storagePaths';
+
+const WINDOW_HEIGHT_SHARE = 0.42;
+
+/** The tone-mapped HDR, which opens Analysis, or the middle frame until there is one. */
+export function SessionPreview({ session }: { session: Session }): ReactElement {
+  const { fileSystem } = useServices();
+  const navigation = useNavigation();
+  const frameUri = useUnmergedPreview(session, 'full');
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+
+  if (session.state !== 'ready') {
+    return (
+      <View style={[styles.frame, { height }]}>
+        <Icon icon={Aperture} size={48} color="border" />
+        {frameUri !== undefined && (
+          <Image source={{ uri: frameUri }} style={[StyleSheet.absoluteFill, styles.dimmed]} />
+        )}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      accessibilityLabel="HDR preview"
+      accessibilityHint="Opens the luminance map"
+      onPress={() => navigation.navigate('Analysis', { sessionId: session.id })}
+      style={[styles.frame, { height }]}
+    >
+      <Image
+        source={{ uri: fileSystem.getUri(getPreviewPaths(session.id).toneMappedPath) }}
+        style={StyleSheet.absoluteFill}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  dimmed: { opacity: 0.5 },
+});
