@@ -23,6 +23,11 @@ const DEVICE_PACKAGES = {
   message: 'Only src/platform imports device packages. Use a service from src/services.',
 };
 const NODE_MODULES = { group: ['node:*'], message: 'The app runs on Hermes, which has no Node modules.' };
+const ICON_INDEX = {
+  regex: '^lucide-react-native$',
+  allowTypeImports: true,
+  message: 'The index bundles every icon. Import from lucide-react-native/icons/<name>.',
+};
 const REACT_PACKAGES = {
   regex: '^react(-native.*)?$',
   message: 'This layer does not depend on React.',
@@ -86,7 +91,8 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks toSorted.' }],
     },
   },
-  restrictImports(['src/**'], [DEVICE_PACKAGES, NODE_MODULES]),
+  restrictImports(['dev/**'], [ICON_INDEX]),
+  restrictImports(['src/**'], [DEVICE_PACKAGES, NODE_MODULES, ICON_INDEX]),
   restrictImports(['src/{workflows,engine,domain}/**'], [DEVICE_PACKAGES, NODE_MODULES, REACT_PACKAGES]),
   restrictImports(['src/platform/**'], [NODE_MODULES]),
 ]);

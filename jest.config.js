@@ -58,7 +58,7 @@ module.exports = {
         'react-native-skia/jestSetup.js',
         '@shopify/flash-list/jestSetup.js',
       ],
-      setupFilesAfterEnv: [FAIL_ON_CONSOLE],
+      setupFilesAfterEnv: [FAIL_ON_CONSOLE, '<rootDir>/test/support/jest/setUpReactNative.ts'],
     },
   ],
 };

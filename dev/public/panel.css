@@ -1,5 +1,6 @@
 /* The phone frame and the control panel of a wide window. */
 .preview-page {
+  flex: 1;
   display: flex;
   height: 100vh;
   align-items: center;

@@ -4,8 +4,11 @@ import type { Page } from '@playwright/test';
 
 import type { ControlChanges } from '../../../dev/controls';
 import { getDataDirectory } from '../../../dev/server/dataDirectory';
+import type { WorkflowContext } from '../../../src/workflows/context';
 import type { SelectedFile } from '../../fakes/documentPicker';
+import { addSession, type SessionOptions } from '../../support/addSession';
 import { createFakeServices, type FakeServices } from '../../support/createFakeServices';
+import { seedStorage } from '../../support/seedStorage';
 
 /** Operates the simulated phone of one test. */
 export class AppDriver {
@@ -20,6 +23,16 @@ export class AppDriver {
     readonly storageId: string,
   ) {
     this.storage = createFakeServices(getDataDirectory(storageId));
+  }
+
+  /** Changes the stored records while the app is not running. */
+  async seed<Result>(change: (context: WorkflowContext) => Result | Promise<Result>) {
+    return seedStorage(this.storage, change);
+  }
+
+  /** Stores a session, ready by default, while the app is not running. */
+  async addSession(options?: SessionOptions) {
+    return this.seed((context) => addSession(context, options));
   }
 
   getUrl(controls: ControlChanges = {}) {

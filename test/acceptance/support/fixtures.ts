@@ -7,6 +7,7 @@ import { AppDriver } from './AppDriver';
 import { Touchscreen } from './Touchscreen';
 
 export { expect };
+export { captureSession } from './captureSession';
 export { getPointInside } from './Touchscreen';
 export { VIEWPORTS } from './viewports';
 
