@@ -21,8 +21,8 @@ export function MissingSessionsDialog(): ReactElement | null {
 
   return (
     <Dialog
-      title={`${sessionIds.length} sessions are gone from your cloud drive`}
-      message={`Remove them from this phone too? They stay in Recently deleted for ${RETENTION_DAYS} days. If you keep them, they upload again.`}
+      title={`${sessionIds.length === 1 ? 'A session is' : `${sessionIds.length} sessions are`} gone from your cloud drive`}
+      message={`Remove from this phone too? Removed sessions stay in Recently deleted for ${RETENTION_DAYS} days. Sessions you keep upload again.`}
       dismissLabel="Not now"
       onDismiss={() => sync.postponeMissingSessions()}
       actions={[

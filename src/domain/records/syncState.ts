@@ -15,6 +15,8 @@ export interface SyncState {
   revision: string | null;
   /** The drive reported every file of `revision` as uploaded, and has been observed ever since. */
   isConfirmed: boolean;
+  /** The user was asked about this missing session, so only their answer removes it. */
+  isAwaitingAnswer: boolean;
   /** The user deleted the session while sync was on. */
   isDeletionRequested: boolean;
   /** Upload attempts since the last confirmation. */

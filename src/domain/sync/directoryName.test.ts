@@ -19,8 +19,8 @@ describe('getDirectoryName', () => {
     expect(getDirectoryName({ ...session, name: 'East: 1/2' })).toBe('2027-01-10 14.05 East 1 2 (k3f9a2)');
   });
 
-  it('returns one path segment of at most 255 bytes for any name', () => {
-    fc.assert(
+  it('returns one path segment of at most 255 bytes for any name', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'binary', maxLength: 120, size: 'max' }), (name) => {
         const directoryName = getDirectoryName({ ...session, name });
         expect(directoryName).not.toMatch(/[/\\:\0\n]/);

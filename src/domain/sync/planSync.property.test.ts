@@ -194,8 +194,8 @@ function runEvents(events: [string, string][]) {
 }
 
 describe('planSync over random event sequences', () => {
-  it('never destroys the only copy of a session', () => {
-    fc.assert(
+  it('never destroys the only copy of a session', async () => {
+    await fc.assert(
       fc.property(eventSequences, (events) => {
         expect(runEvents(events).violations).toEqual([]);
       }),
@@ -203,8 +203,8 @@ describe('planSync over random event sequences', () => {
     );
   });
 
-  it('confirms every remaining session once the drive works', () => {
-    fc.assert(
+  it('confirms every remaining session once the drive works', async () => {
+    await fc.assert(
       fc.property(eventSequences, (events) => {
         const model = runEvents(events);
         model.isOffline = false;
@@ -217,8 +217,8 @@ describe('planSync over random event sequences', () => {
     );
   });
 
-  it('is exercised by sequences that do remove sessions', () => {
-    const models = fc.sample(eventSequences, OPTIONS).map(runEvents);
+  it('is exercised by sequences that do remove sessions', async () => {
+    const models = (await fc.sample(eventSequences, OPTIONS)).map(runEvents);
     expect(models.filter((model) => model.removalCount > 0).length).toBeGreaterThan(100);
   });
 });

@@ -75,12 +75,14 @@ export function planSync({ sessions, states, scan, approvedRemovalIds, nowMs }: 
   const missingCount = decisions.filter(({ kind }) => kind === 'removeFromPhone').length;
   const needsApproval = ({ kind, state }: SyncDecision): boolean =>
     kind === 'removeFromPhone' &&
-    missingCount >= MANY_MISSING_COUNT &&
+    (missingCount >= MANY_MISSING_COUNT || state.isAwaitingAnswer) &&
     !approvedRemovalIds.includes(state.id);
   return {
     hasAccountChanged,
     decisions: decisions.map((decision) =>
-      needsApproval(decision) ? { kind: 'askBeforeRemoving', state: decision.state } : decision,
+      needsApproval(decision)
+        ? { kind: 'askBeforeRemoving', state: { ...decision.state, isAwaitingAnswer: true } }
+        : decision,
     ),
   };
 }
@@ -98,6 +100,7 @@ function createState(session: LocalSession, accountId: string): SyncState {
     filePaths: [],
     revision: null,
     isConfirmed: false,
+    isAwaitingAnswer: false,
     isDeletionRequested: false,
     attemptCount: 0,
     retryAtMs: 0,
@@ -136,7 +139,7 @@ function decideSession(
   if (hasLeftDrive) {
     state = { ...state, directory: chooseDirectory(session, context), isDirectoryNamedByUser: false };
   }
-  return decideUpload({ ...state, isDeletionRequested: false }, session, context);
+  return decideUpload({ ...state, isAwaitingAnswer: false, isDeletionRequested: false }, session, context);
 }
 
 function isOwnedByOther(directory: CloudPath, sessionId: string, context: PlanContext): boolean {

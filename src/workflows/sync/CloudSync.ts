@@ -145,7 +145,10 @@ export class CloudSync {
   private requestCloudDeletion(sessionId: string): void {
     const { store } = this.context;
     if (store.getRecord('sessions', sessionId)?.deletedAt && this.deletesCloudCopy(sessionId)) {
-      store.updateRecord('syncStates', sessionId, { isDeletionRequested: true, isConfirmed: false });
+      // TinyBase discards writes that are made inside a listener.
+      queueMicrotask(() =>
+        store.updateRecord('syncStates', sessionId, { isDeletionRequested: true, isConfirmed: false }),
+      );
     }
   }
 
