@@ -8,6 +8,10 @@ registerDynamicLanguage({ swift });
 
 /** tree-sitter recovers by skipping tokens (an ERROR node) or by inserting one (an empty leaf). */
 function findErrors(node) {
+  // The grammar inserts a token into the valid empty tuple.
+  if (node.text() === '()') {
+    return [];
+  }
   const isInsertedToken = node.isLeaf() && node.text() === '';
   return node.kind() === 'ERROR' || isInsertedToken ? [node] : node.children().flatMap(findErrors);
 }

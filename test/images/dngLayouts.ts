@@ -1,7 +1,11 @@
 /** Every way of storing a mosaic that the engine reads. All store the same 12-bit samples without loss. */
 import { encodeDng } from './dng';
 import type { DngOptions } from './frameOptions';
-import { createSingleTileFields, encodeLosslessJpegVariant, type LosslessJpegVariant } from './losslessJpegVariants';
+import {
+  createSingleTileFields,
+  encodeLosslessJpegVariant,
+  type LosslessJpegVariant,
+} from './losslessJpegVariants';
 import type { Mosaic } from './sensor';
 
 /** The mosaic's width must be a multiple of 12, and its height even. `options` apply on top of the layout's. */
@@ -45,5 +49,9 @@ export const DNG_LAYOUTS = {
   'uncompressed tiles': createEncoder({ compression: 'none' }),
   'packed 12-bit strips': createEncoder({ ...STRIPS, bitsPerSample: 12 }),
   'packed 13-bit tiles': createEncoder({ compression: 'none', bitsPerSample: 13 }),
-  'little-endian packed 14-bit strips': createEncoder({ ...STRIPS, bitsPerSample: 14, byteOrder: 'littleEndian' }),
+  'little-endian packed 14-bit strips': createEncoder({
+    ...STRIPS,
+    bitsPerSample: 14,
+    byteOrder: 'littleEndian',
+  }),
 } satisfies Record<string, LayoutEncoder>;

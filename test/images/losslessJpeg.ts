@@ -63,11 +63,8 @@ function computeDifferences(samples: Uint16Array, options: LosslessJpegOptions):
   return differences;
 }
 
-// Jest resolves each use of a global through its sandbox, which is too slow for a per-sample loop.
-const { abs, clz32 } = Math;
-
 function getCategory(difference: number): number {
-  return 32 - clz32(abs(difference));
+  return 32 - Math.clz32(Math.abs(difference));
 }
 
 /** Returns the number of codes of each length, at most 16 bits and none all ones (annex K.2). */
@@ -117,43 +114,52 @@ function buildHuffmanTable(differences: Int16Array, component: number, component
   return { codes, lengths, definition: [...counts, ...symbols] };
 }
 
-function encodeScan(differences: Int16Array, tables: HuffmanTable[]): Uint8Array {
-  // A sample takes at most 31 bits, and byte stuffing at most doubles them.
-  const output = Buffer.allocUnsafe(differences.length * 8 + 2);
-  let size = 0;
-  let pendingBits = 0;
-  let pendingCount = 0;
-  let component = 0;
-  // Each sample is two fields, its code and its extra bits. The last field pads the final byte with ones.
-  const lastField = differences.length * 2;
-  let category = 0;
-  for (let field = 0; field <= lastField; field++) {
-    let bits = 0x7f;
-    let bitCount = 7;
-    if (field & 1) {
-      const difference = differences[field >> 1]!;
-      // Category 16 has no extra bits. A negative difference is stored minus one.
-      bitCount = category & 15;
-      bits = (difference + (difference >> 31)) & ((1 << bitCount) - 1);
-    } else if (field < lastField) {
-      const table = tables[component]!;
-      component = component + 1 === tables.length ? 0 : component + 1;
-      category = getCategory(differences[field >> 1]!);
-      bits = table.codes[category]!;
-      bitCount = table.lengths[category]!;
-    }
-    pendingBits = (pendingBits << bitCount) | bits;
-    pendingCount += bitCount;
-    while (pendingCount >= 8) {
-      pendingCount -= 8;
-      const byte = (pendingBits >> pendingCount) & 0xff;
-      output[size++] = byte;
+/** Writes entropy-coded data, most significant bit first, with a zero byte after each 0xFF. */
+class BitWriter {
+  private readonly output: Uint8Array;
+  private size = 0;
+  private pendingBits = 0;
+  private pendingCount = 0;
+
+  constructor(capacity: number) {
+    this.output = Buffer.allocUnsafe(capacity);
+  }
+
+  /** `bitCount` is at most 16. */
+  writeBits(bits: number, bitCount: number): void {
+    // 30 bits stay a small integer in V8; older bits have been written.
+    this.pendingBits = ((this.pendingBits << bitCount) | bits) & 0x3fffffff;
+    this.pendingCount += bitCount;
+    while (this.pendingCount >= 8) {
+      this.pendingCount -= 8;
+      const byte = (this.pendingBits >> this.pendingCount) & 0xff;
+      this.output[this.size++] = byte;
       if (byte === 0xff) {
-        output[size++] = 0;
+        this.output[this.size++] = 0;
       }
     }
   }
-  return output.subarray(0, size);
+
+  /** Pads the last byte with ones. */
+  finishBytes(): Uint8Array {
+    this.writeBits(0x7f, 7);
+    return this.output.subarray(0, this.size);
+  }
+}
+
+function encodeScan(differences: Int16Array, tables: HuffmanTable[]): Uint8Array {
+  // A sample takes at most 31 bits, and byte stuffing at most doubles them.
+  const writer = new BitWriter(differences.length * 8 + 2);
+  for (let index = 0; index < differences.length; index++) {
+    const { codes, lengths } = tables[index % tables.length]!;
+    const difference = differences[index]!;
+    const category = getCategory(difference);
+    // Category 16 has no extra bits. A negative difference is stored minus one.
+    const extraCount = category & 15;
+    writer.writeBits(codes[category]!, lengths[category]!);
+    writer.writeBits((difference + (difference >> 31)) & ((1 << extraCount) - 1), extraCount);
+  }
+  return writer.finishBytes();
 }
 
 function splitWord(value: number): number[] {

@@ -62,7 +62,13 @@ function encodeSegment(marker: number, body: number[]): number[] {
 }
 
 export function encodeLosslessJpegVariant(mosaic: Mosaic, options: LosslessJpegVariant = {}): Buffer {
-  const variant = { rowSampleCount: mosaic.width, componentCount: 2, rowsPerInterval: 0, pointTransform: 0, ...options };
+  const variant = {
+    rowSampleCount: mosaic.width,
+    componentCount: 2,
+    rowsPerInterval: 0,
+    pointTransform: 0,
+    ...options,
+  };
   const { rowSampleCount, componentCount, rowsPerInterval, pointTransform } = variant;
   const rowCount = mosaic.samples.length / rowSampleCount;
   const columnCount = rowSampleCount / componentCount;
@@ -78,7 +84,9 @@ export function encodeLosslessJpegVariant(mosaic: Mosaic, options: LosslessJpegV
     ...components.flatMap((component) => [component, 0x11, 0]),
   ]);
   const huffmanTable = encodeSegment(0xc4, [0, ...CODE_COUNTS, ...CATEGORIES]);
-  const restartInterval = rowsPerInterval ? encodeSegment(0xdd, splitWord(rowsPerInterval * columnCount)) : [];
+  const restartInterval = rowsPerInterval
+    ? encodeSegment(0xdd, splitWord(rowsPerInterval * columnCount))
+    : [];
   const scanHeader = encodeSegment(0xda, [
     componentCount,
     ...components.flatMap((component) => [component, 0]),
