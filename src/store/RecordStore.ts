@@ -72,7 +72,10 @@ export class RecordStore {
     this.store.transaction(mutate);
   }
 
-  /** Listens to one record; a null `table` or `id` matches any. */
+  /**
+   * Listens to one record; a null `table` or `id` matches any.
+   * TinyBase discards changes made inside a listener, so defer them with `queueMicrotask`.
+   */
   addRecordListener(
     table: TableName | null,
     id: string | null,

@@ -1,15 +1,21 @@
 import type { Services } from '../services';
 import { PersistedStore } from '../store/PersistedStore';
+import { CaptureController } from './capture/CaptureController';
+import { SharedCamera } from './capture/SharedCamera';
 import type { WorkflowContext } from './context';
 import { ProcessingQueue } from './processing/ProcessingQueue';
 import { purgeExpiredSessions } from './sessions/purgeSessions';
 import { recoverSessions } from './sessions/recoverSessions';
 import { SESSIONS_DIRECTORY, TEMPORARY_DIRECTORY } from './storagePaths';
 import { CloudSync } from './sync/CloudSync';
+import { TimeLapseRunner } from './time-lapse/TimeLapseRunner';
 
 /** The loaded store and the workflows that run for as long as the app does. */
 export interface Runtime extends WorkflowContext {
   processing: ProcessingQueue;
+  sharedCamera: SharedCamera;
+  capture: CaptureController;
+  timeLapseRunner: TimeLapseRunner;
   sync: CloudSync;
   dispose(): Promise<void>;
 }
@@ -25,16 +31,22 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   await recoverSessions(context);
 
   const processing = new ProcessingQueue(context);
+  const sharedCamera = new SharedCamera(services);
+  const capture = new CaptureController({ ...context, processing, sharedCamera });
+  const timeLapseRunner = new TimeLapseRunner({ ...context, processing, sharedCamera });
   const sync = new CloudSync(context);
   // A removal that fails stays in Recently deleted and is repeated at the next launch.
   const purge = purgeExpiredSessions({ ...context, processing }).catch(() => undefined);
 
   async function dispose(): Promise<void> {
     await sync.dispose();
+    await timeLapseRunner.dispose();
+    await capture.dispose();
+    await sharedCamera.dispose();
     await processing.dispose();
     await purge;
     await store.flushChanges();
   }
 
-  return { ...context, processing, sync, dispose };
+  return { ...context, processing, sharedCamera, capture, timeLapseRunner, sync, dispose };
 }

@@ -1,5 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Image, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import {
+  Image,
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { FailureBanner } from '../../components/FailureBanner';
 import { useFramePreview } from '../../components/sessions/useFramePreview';
@@ -16,7 +23,7 @@ interface FramePagerProps {
 
 /** One page per frame. Only the current page and its neighbors hold a picture. */
 export function FramePager({ session, frameIndex, onChange }: FramePagerProps): ReactElement {
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollViewInstance>(null);
   const scrolledIndex = useRef(0);
   const [pageWidth, setPageWidth] = useState(0);
 
