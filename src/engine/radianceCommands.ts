@@ -3,22 +3,35 @@ import { z } from 'zod';
 import { viewSchema } from '../domain/geometry';
 import type { HdrEngine } from '../services/hdrEngine';
 import type { CommandClient } from './commandClient';
+import { formatRadianceTime, parseRadianceTime } from './radianceTime';
 import { sizeSchema } from './schemas';
 
 type RadianceCommands = Pick<HdrEngine, 'exportRadiance' | 'importRadiance'>;
 
-const radianceInfoSchema = sizeSchema.extend({
-  view: viewSchema.nullable(),
-  isCalibrated: z.boolean(),
-  capturedAt: z.string().nullable(),
-});
+const radianceInfoSchema = sizeSchema
+  .extend({
+    view: viewSchema.nullable(),
+    isCalibrated: z.boolean(),
+    localTime: z.string().nullable(),
+    universalTime: z.string().nullable(),
+  })
+  .transform(({ localTime, universalTime, ...info }) => ({
+    ...info,
+    capturedAt: parseRadianceTime({ localTime, universalTime }),
+  }));
 
 export function createRadianceCommands({ execute, resolvePath }: CommandClient): RadianceCommands {
   return {
-    exportRadiance: ({ hdrPath, outputPath, factorK, view, capturedAt }, options) =>
+    exportRadiance: async ({ hdrPath, outputPath, factorK, view, capturedAt }, options) =>
       execute(
         'exportRadiance',
-        { hdrPath: resolvePath(hdrPath), outputPath: resolvePath(outputPath), factorK, ...view, capturedAt },
+        {
+          hdrPath: resolvePath(hdrPath),
+          outputPath: resolvePath(outputPath),
+          factorK,
+          ...view,
+          ...formatRadianceTime(capturedAt),
+        },
         sizeSchema,
         options,
       ),
