@@ -11,6 +11,27 @@ import type { ImageSummary } from '../measurement';
 import { idSchema } from './id';
 import type { Settings } from './settings';
 
+export const mapModeSchema = z.enum(['original', 'falseColor', 'coverage']);
+export type MapMode = z.infer<typeof mapModeSchema>;
+
+export const glareSettingsSchema = z.object({
+  thresholdType: z.enum(['absolute', 'relative']),
+  /** In displayed units: a criterion that does not follow the calibration. */
+  thresholdCdm2: z.number().positive(),
+  /** The relative threshold, as a multiple of the reference region's mean. */
+  referenceMultiple: z.number().positive(),
+  /** The lux meter's reading at the lens, facing the way the camera did. */
+  illuminanceLx: z.number().positive().nullable(),
+});
+export type GlareSettings = z.infer<typeof glareSettingsSchema>;
+
+const DEFAULT_GLARE_SETTINGS: GlareSettings = {
+  thresholdType: 'absolute',
+  thresholdCdm2: 2000,
+  referenceMultiple: 5,
+  illuminanceLx: null,
+};
+
 export const mapSettingsSchema = z.object({
   /** The session's id. */
   id: idSchema,
@@ -18,9 +39,10 @@ export const mapSettingsSchema = z.object({
   /** Uncalibrated limits, so that they follow the calibration. Null selects the 1st to 99th percentile. */
   range: luminanceRangeSchema.nullable(),
   ramp: rampSchema,
-  mode: z.enum(['original', 'falseColor', 'coverage']),
+  mode: mapModeSchema,
   /** The region that ratios and the relative glare threshold refer to. */
   referenceRegionId: idSchema.nullable(),
+  glare: glareSettingsSchema,
 });
 export type MapSettings = z.infer<typeof mapSettingsSchema>;
 
@@ -32,6 +54,7 @@ export function createMapSettings(id: string, settings: Settings): MapSettings {
     ramp: settings.defaultRamp,
     mode: 'falseColor',
     referenceRegionId: null,
+    glare: DEFAULT_GLARE_SETTINGS,
   };
 }
 
