@@ -79,10 +79,10 @@ export class CaptureController {
     this.state.setState({ selfTimerSec });
   }
 
-  /** Fixes the exposures, shortest first, until the scene is metered or the lens changes. */
-  editBracket(exposuresSec: number[]): void {
+  /** Fixes the exposures, shortest first, until the scene is metered or the lens changes. Null undoes it. */
+  editBracket(exposuresSec: number[] | null): void {
     this.state.setState(({ bracket }) => ({
-      bracket: { exposuresSec, isEdited: true, scene: bracket?.scene ?? null },
+      bracket: exposuresSec && { exposuresSec, isEdited: true, scene: bracket?.scene ?? null },
     }));
   }
 

@@ -4,7 +4,7 @@ import type { Lens, LensCapabilities } from '../../domain/lens';
 import type { CameraPermission } from '../../services/camera';
 import type { CameraConfiguration } from './captureContext';
 
-export const SELF_TIMER_CHOICES_SEC = [0, 2, 10] as const;
+const SELF_TIMER_CHOICES_SEC = [0, 2, 10];
 
 export type CaptureActivity =
   | { phase: 'idle' }
@@ -51,4 +51,13 @@ export function getEditedExposures({ bracket }: CaptureState): number[] | null {
 /** Converts the fraction that the camera reports to a count of frames. */
 export function createCapturingActivity(fraction: number, frameCount: number): CaptureActivity {
   return { phase: 'capturing', completedFrameCount: Math.round(fraction * frameCount), frameCount };
+}
+
+/** Returns the one-based number of the frame being exposed. */
+export function getCurrentFrameNumber(activity: CaptureActivity & { phase: 'capturing' }): number {
+  return Math.min(activity.completedFrameCount + 1, activity.frameCount);
+}
+
+export function getNextSelfTimerSec(selfTimerSec: number): number {
+  return SELF_TIMER_CHOICES_SEC.find((choiceSec) => choiceSec > selfTimerSec) ?? 0;
 }
