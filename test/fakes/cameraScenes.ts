@@ -14,11 +14,11 @@ const SCENE_FILE_NAMES: Record<Lens, string> = {
   tele: 'office-tele.hdr',
 };
 
-/** The files span about 4 to 8,000 cd/m²; `dim` spans 0.1 to 200, and `sunlit` 0.01 to 390,000. */
+/** The files span about 4 to 8,000 cd/m²; `dim` spans 0.1 to 200, and `sunlit` 0.001 to 390,000. */
 const GAINS_BY_LIGHT_LEVEL: Record<LightLevel, (luminance: number) => number> = {
   ordinary: () => 1,
   dim: () => 1 / 40,
-  sunlit: (luminance) => (luminance / 400) ** 1.3,
+  sunlit: (luminance) => (luminance / 700) ** 1.6,
 };
 
 const sceneCache = new Map<string, FloatImage>();
