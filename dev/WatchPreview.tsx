@@ -1,4 +1,7 @@
-import { Aperture, Check, Smartphone, TriangleAlert } from 'lucide-react-native';
+import Aperture from 'lucide-react-native/icons/aperture';
+import Check from 'lucide-react-native/icons/check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
