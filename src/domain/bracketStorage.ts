@@ -17,3 +17,19 @@ export function estimateFramesBytes(lens: LensCapabilities, format: FrameFormat,
 export function estimateResultBytes(lens: LensCapabilities): number {
   return lens.sensorWidth * lens.sensorHeight * RESULT_BYTES_PER_PIXEL;
 }
+
+interface TimeLapseStorageRequest {
+  count: number;
+  format: FrameFormat;
+  frameCount: number;
+  keepOriginals: boolean;
+}
+
+/** Without originals, the frames of only one shot are stored at a time. */
+export function estimateTimeLapseBytes(
+  lens: LensCapabilities,
+  { count, format, frameCount, keepOriginals }: TimeLapseStorageRequest,
+): number {
+  const framesBytes = estimateFramesBytes(lens, format, frameCount);
+  return estimateResultBytes(lens) * count + framesBytes * (keepOriginals ? count : 1);
+}

@@ -13,6 +13,8 @@ export const timeLapseSchema = z.object({
   intervalSec: z.int(),
   /** The scheduled start; null if the run began at `createdAt`. */
   startAt: timestampSchema.nullable(),
+  /** True if the system accepted a notification for the scheduled start. */
+  isReminderSet: z.boolean(),
   state: z.enum(['scheduled', 'running', 'stopped', 'done']),
   /** `completed + missed` is the index of the next shot. */
   completed: z.int(),
@@ -40,6 +42,7 @@ export function createTimeLapse(
 ): TimeLapse {
   return {
     startAt: null,
+    isReminderSet: false,
     state: 'running',
     completed: 0,
     missed: 0,

@@ -37,8 +37,8 @@ export class TimeLapseRunner {
     this.restartRun(Date.now());
   }
 
-  /** Starts a time-lapse, or schedules it with a reminder. Rejects with `cameraBusy` if one is active. */
-  async startTimeLapse(request: TimeLapseRequest): Promise<{ id: string; isReminderSet: boolean }> {
+  /** Starts a time-lapse, or schedules it with a reminder, and resolves with its id. Rejects with `cameraBusy` if one is active. */
+  async startTimeLapse(request: TimeLapseRequest): Promise<string> {
     const { store } = this.context;
     if (findActiveTimeLapse(store)) throw new AppError('cameraBusy', 'Another time-lapse is active');
     const nowMs = Date.now();
@@ -53,7 +53,8 @@ export class TimeLapseRunner {
     store.setRecord('timeLapses', timeLapse);
     this.restartRun(nowMs);
     const isReminderSet = await scheduleReminder(this.context.services.notifications, timeLapse);
-    return { id: timeLapse.id, isReminderSet };
+    store.updateRecord('timeLapses', timeLapse.id, { isReminderSet });
+    return timeLapse.id;
   }
 
   /** Ends the time-lapse, discards a shot in progress and cancels the reminder. Its sessions stay. */
