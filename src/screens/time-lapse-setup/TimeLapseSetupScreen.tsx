@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { KeepOpenBanner } from '../../components/time-lapse/KeepOpenBanner';
 import { useCurrentTime } from '../../components/time-lapse/useCurrentTime';
 import { createTimestamp } from '../../domain/dateTime';
-import { toFailure } from '../../domain/errors/AppError';
+import { toAppError } from '../../domain/errors/AppError';
 import { validateTimeLapseForm, type TimeLapseForm } from '../../domain/timeLapseForm';
 import { getShortestIntervalSec } from '../../domain/timeLapseSchedule';
 import type { ScreenProps } from '../../navigation/routes';
@@ -67,8 +67,8 @@ export function TimeLapseSetupScreen({ navigation }: ScreenProps<'TimeLapseSetup
 
   const footer = (
     <>
-      {failure && <FailureBanner failure={failure} action={{ label: 'Retry', onPress: meterScene }} />}
-      {start.error && <FailureBanner failure={toFailure(start.error)} />}
+      <FailureBanner error={failure && toAppError(failure)} onRetry={meterScene} />
+      <FailureBanner error={start.error} />
       {wasStartRefused && !isValid && (
         <Text variant="footnote" color="danger" isCentered>
           Correct the marked value to start.
