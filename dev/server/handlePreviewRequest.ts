@@ -52,7 +52,8 @@ async function receiveCall(
   response: ServerResponse,
 ): Promise<void> {
   const headers = { 'Content-Type': request.headers['content-type'] ?? '' };
-  const form = await new Response(await buffer(request), { headers }).formData();
+  // React Native's global types declare a reduced FormData.
+  const form = (await new Response(await buffer(request), { headers }).formData()) as unknown as FormData;
   // A page that is unloading can post after its event stream has closed; such a call is dropped.
   await connections.get(connectionId)?.receiveRequest(form);
   response.writeHead(200).end();

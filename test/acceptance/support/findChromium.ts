@@ -9,7 +9,7 @@ const MACOS_PATHS = [
 
 /** Returns the browser's executable: `CHROMIUM_PATH`, a command on `PATH`, or a macOS application. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter);
   const commandPaths = COMMAND_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
   const path = process.env.CHROMIUM_PATH ?? [...commandPaths, ...MACOS_PATHS].find(existsSync);
   if (path === undefined) {
