@@ -20,7 +20,7 @@ export type ShapeType = z.infer<typeof shapeTypeSchema>;
 
 /**
  * A set of pixels to measure.
- * - point: one vertex; the pixels whose center is within `radiusPx` of it.
+ * - point: one vertex; the pixel under it and those whose center is within `radiusPx` of it.
  * - line: two vertices; the nearest pixel at each step along the major axis.
  * - polygon: three or more vertices; the pixels whose center is inside by the even-odd rule or on the outline.
  */

@@ -9,6 +9,7 @@ import { recoverSessions } from './sessions/recoverSessions';
 import { SESSIONS_DIRECTORY, TEMPORARY_DIRECTORY } from './storagePaths';
 import { CloudSync } from './sync/CloudSync';
 import { TimeLapseRunner } from './time-lapse/TimeLapseRunner';
+import { WatchRemote } from './watch/WatchRemote';
 
 /** The loaded store and the workflows that run for as long as the app does. */
 export interface Runtime extends WorkflowContext {
@@ -34,11 +35,13 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const sharedCamera = new SharedCamera(services);
   const capture = new CaptureController({ ...context, processing, sharedCamera });
   const timeLapseRunner = new TimeLapseRunner({ ...context, processing, sharedCamera });
+  const watchRemote = new WatchRemote({ ...context, capture, timeLapseRunner });
   const sync = new CloudSync(context);
   // A removal that fails stays in Recently deleted and is repeated at the next launch.
   const purge = purgeExpiredSessions({ ...context, processing }).catch(() => undefined);
 
   async function dispose(): Promise<void> {
+    watchRemote.dispose();
     await sync.dispose();
     await timeLapseRunner.dispose();
     await capture.dispose();

@@ -3,23 +3,38 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import { useRuntime } from '../../components/RuntimeContext';
 import { DeleteSessionsDialog } from '../../components/sessions/DeleteSessionsDialog';
 import { useTableSelector } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { ScreenFooter } from '../../ui/Screen';
 import { layout, Row } from '../../ui/Stack';
+import { deleteTimeLapse } from '../../workflows/time-lapse/timeLapseActions';
 
 interface SelectionFooterProps {
-  sessionIds: string[];
+  /** Ids of sessions and of time-lapses. */
+  selectedIds: string[];
   onDone: () => void;
 }
 
-export function SelectionFooter({ sessionIds, onDone }: SelectionFooterProps): ReactElement {
+export function SelectionFooter({ selectedIds, onDone }: SelectionFooterProps): ReactElement {
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const runtime = useRuntime();
+  const timeLapseIds = selectedIds.filter((id) => runtime.store.getRecord('timeLapses', id));
+  const sessionIds = useTableSelector('sessions', (store) =>
+    selectedIds.flatMap((id) =>
+      timeLapseIds.includes(id) ? store.listIndexedIds('sessionsByList', id) : id,
+    ),
+  );
   const readyIds = useTableSelector('sessions', (store) =>
     sessionIds.filter((id) => store.getRecord('sessions', id)?.state === 'ready'),
   );
+
+  function finishDeletion(): void {
+    timeLapseIds.forEach((id) => void deleteTimeLapse(runtime, id));
+    onDone();
+  }
 
   function exportSessions(): void {
     navigation.navigate('Export', { sessionIds: readyIds });
@@ -33,7 +48,7 @@ export function SelectionFooter({ sessionIds, onDone }: SelectionFooterProps): R
           label="Delete"
           icon={Trash}
           variant="danger"
-          isDisabled={sessionIds.length === 0}
+          isDisabled={selectedIds.length === 0}
           onPress={() => setIsConfirming(true)}
           style={layout.fill}
         />
@@ -48,7 +63,7 @@ export function SelectionFooter({ sessionIds, onDone }: SelectionFooterProps): R
       {isConfirming && (
         <DeleteSessionsDialog
           sessionIds={sessionIds}
-          onDelete={onDone}
+          onDelete={finishDeletion}
           onClose={() => setIsConfirming(false)}
         />
       )}

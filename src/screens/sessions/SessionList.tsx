@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DayHeading } from '../../components/sessions/DayHeading';
 import { SessionRow } from '../../components/sessions/SessionRow';
+import { TimeLapseRow } from '../../components/time-lapse/TimeLapseRow';
 import type { ListItem } from '../../domain/sessionList';
 import { RecentlyDeletedLink } from './RecentlyDeletedLink';
 import type { Selection } from './useSelection';
@@ -10,12 +11,18 @@ import type { Selection } from './useSelection';
 export function SessionList({ items, selection }: { items: ListItem[]; selection: Selection }): ReactElement {
   const { selectedIds, toggleId } = selection;
 
-  function renderItem({ item }: { item: ListItem }): ReactElement | null {
+  function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.type) {
       case 'day':
         return <DayHeading timestamp={item.createdAt} />;
       case 'timeLapse':
-        return null;
+        return (
+          <TimeLapseRow
+            timeLapseId={item.id}
+            isSelected={selectedIds?.has(item.id)}
+            onToggleSelection={toggleId}
+          />
+        );
       case 'session':
         return (
           <SessionRow

@@ -23,7 +23,7 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
   const hasItems = items.length > 0;
 
   function selectAll(): void {
-    selectIds(items.filter((item) => item.type === 'session').map((item) => item.id));
+    selectIds(items.filter((item) => item.type !== 'day').map((item) => item.id));
   }
 
   return (
@@ -50,7 +50,7 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
           (query === '' ? <EmptySessionsView /> : <NoMatchView query={query} onClear={() => setQuery('')} />)}
       </ScreenColumn>
       {selectedIds ? (
-        <SelectionFooter sessionIds={[...selectedIds]} onDone={endSelection} />
+        <SelectionFooter selectedIds={[...selectedIds]} onDone={endSelection} />
       ) : (
         <SessionsFooter />
       )}
