@@ -42,7 +42,12 @@ function createDngSeeds(): Buffer[] {
 function createLosslessJpegSeeds(): Buffer[] {
   return [
     ...[1, 2, 3, 4].map((componentCount) =>
-      encodeLosslessJpeg(mosaic.samples, { ...size, componentCount, precision: 12, predictor: componentCount }),
+      encodeLosslessJpeg(mosaic.samples, {
+        ...size,
+        componentCount,
+        precision: 12,
+        predictor: componentCount,
+      }),
     ),
     encodeLosslessJpegVariant(mosaic, { rowsPerInterval: 2, pointTransform: 1 }),
   ];
@@ -82,7 +87,11 @@ function createRadianceSeeds(): Buffer[] {
 
 /** In the form that FuzzPng.cpp reads: no signature, no CRCs and uncompressed scanlines. */
 function createPngSeeds(): Buffer[] {
-  const createChunk = (type: string, data: number[]): number[] => [data.length, ...Buffer.from(type), ...data];
+  const createChunk = (type: string, data: number[]): number[] => [
+    data.length,
+    ...Buffer.from(type),
+    ...data,
+  ];
   const formats = [
     { bitDepth: 2, colorType: 3, rowByteCount: 1 },
     { bitDepth: 8, colorType: 3, rowByteCount: 4 },

@@ -1,4 +1,5 @@
 /** Lossless JPEG features that phones do not use, but other DNG writers do. */
+import type { Size } from './scene';
 import type { Mosaic } from './sensor';
 import { Tag } from './tags';
 import { createField, type TiffDirectory } from './tiff';
@@ -99,7 +100,7 @@ export function encodeLosslessJpegVariant(mosaic: Mosaic, options: LosslessJpegV
 }
 
 /** Returns `rawTags` that replace the data of a tiled, compressed DNG with one tile of the mosaic's size. */
-export function createSingleTileFields({ width, height }: Mosaic, stream: Uint8Array): TiffDirectory {
+export function createSingleTileFields({ width, height }: Size, stream: Uint8Array): TiffDirectory {
   return {
     [Tag.TileWidth]: createField('long', width),
     [Tag.TileLength]: createField('long', height),
