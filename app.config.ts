@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     },
     infoPlist: {
       NSCameraUsageDescription: 'The camera takes the exposure series from which luminance is measured.',
+      NSMotionUsageDescription: 'Motion keeps images upright and shows when the phone is not steady.',
       NSUbiquitousContainers: {
         [ICLOUD_CONTAINER_ID]: {
           NSUbiquitousContainerIsDocumentScopePublic: true,
