@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './test/acceptance/support/findChromium';
@@ -37,7 +35,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   // Each worker runs a browser that renders in software, beside a multithreaded engine.
-  workers: Math.ceil(availableParallelism() / 4),
+  workers: process.env.CI ? '50%' : '25%',
   fullyParallel: true,
   retries: 0,
   forbidOnly: true,

@@ -33,7 +33,7 @@ const SECTIONS: Section[] = [
       isShaking: 'Shaking',
       areNotificationsDenied: 'Notifications denied',
       isSharingUnavailable: 'Sharing unavailable',
-      languageTag: 'Region (on relaunch)',
+      languageTag: 'Region at launch',
     },
   },
   {

@@ -1,6 +1,8 @@
+import { useFonts } from 'expo-font';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { fontAssets } from '../../src/ui/fonts';
 import { PREVIEW_READY_EVENT, type Preview } from '../controls';
 import { WatchPreview } from '../WatchPreview';
 import { ControlPanel } from './ControlPanel';
@@ -16,6 +18,7 @@ export function PreviewPage(): ReactElement {
   const [preview, setPreview] = useState<Preview>();
   const [isLandscape, setIsLandscape] = useState(false);
   const windowSize = useWindowDimensions();
+  useFonts(fontAssets);
 
   useEffect(() => {
     const connectPreview = (): void => setPreview(iframeRef.current?.contentWindow?.preview);

@@ -10,7 +10,7 @@
   background: #151518;
   color: #f4f4f6;
   font:
-    13px system-ui,
+    13px Inter_400Regular,
     sans-serif;
 }
 
@@ -68,6 +68,10 @@
   border-radius: 12px;
   background: #1f1f24;
   break-inside: avoid;
+}
+
+.panel [data-testid='watch'] {
+  margin: 12px auto;
 }
 
 .panel label {

@@ -85,7 +85,7 @@ body > div[style*='safe-area-inset'] {
   background: #26262b;
   color: #f4f4f6;
   font:
-    15px Inter_500Medium,
+    15px Inter_600SemiBold,
     system-ui,
     sans-serif;
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { extname } from 'node:path';
@@ -76,6 +77,8 @@ async function routeRequest(
   const [, storageId = '', route, parameter = ''] = ROUTE.exec(pathname) ?? [];
   switch (route) {
     case 'events':
+      // A launch after the data directory was deleted is a fresh install.
+      if (!existsSync(getDataDirectory(storageId))) servicesByStorageId.delete(storageId);
       return openEventStream(getServices(storageId), parameter, response);
     case 'calls':
       return receiveCall(parameter, request, response);

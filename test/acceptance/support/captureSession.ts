@@ -1,15 +1,19 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './locators';
+
+const CAPTURE_TIMEOUT_MS = 150_000;
+
 /** From the Sessions screen, captures one bracket and waits until the session is ready. Returns its row. */
 export async function captureSession(page: Page) {
-  const readyRows = page.getByRole('button').filter({ hasText: /Estimated|Calibrated/ });
-  const captureButton = page.getByRole('button', { name: 'Capture', exact: true }).first();
+  const readyBadges = page.getByText(/^(Estimated|Calibrated)$/);
+  const captureButton = getButton(page, 'Capture').first();
   await captureButton.waitFor();
-  const previousCount = await readyRows.count();
+  const previousCount = await readyBadges.count();
 
   await captureButton.tap();
-  await page.getByRole('button', { name: 'Shutter', exact: true }).tap();
+  await getButton(page, 'Shutter').tap();
 
-  await expect(readyRows).toHaveCount(previousCount + 1, { timeout: 150_000 });
-  return readyRows.first();
+  await expect(readyBadges).toHaveCount(previousCount + 1, { timeout: CAPTURE_TIMEOUT_MS });
+  return page.getByRole('button', { name: /, .* · / }).first();
 }

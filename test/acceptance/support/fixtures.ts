@@ -8,6 +8,7 @@ import { Touchscreen } from './Touchscreen';
 
 export { expect };
 export { captureSession } from './captureSession';
+export { getButton, getRow } from './locators';
 export { getPointInside } from './Touchscreen';
 export { VIEWPORTS } from './viewports';
 

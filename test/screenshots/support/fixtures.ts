@@ -2,7 +2,14 @@ import { join } from 'node:path';
 
 import { test as acceptanceTest, VIEWPORTS } from '../../acceptance/support/fixtures';
 
-export { captureSession, expect, getPointInside, VIEWPORTS } from '../../acceptance/support/fixtures';
+export {
+  captureSession,
+  expect,
+  getButton,
+  getPointInside,
+  getRow,
+  VIEWPORTS,
+} from '../../acceptance/support/fixtures';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../../screenshots');
 /** Covers transitions and Skia redraws, which report no event when they end. */
