@@ -1,9 +1,8 @@
-import type { Row } from 'tinybase';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { AppError, toFailure, type Failure } from '../domain/errors/AppError';
 import type { Database, SqlStatement } from '../services/database';
-import { getRecordKey, RecordStore } from './RecordStore';
+import { getRecordKey, RecordStore, type StoredRecord } from './RecordStore';
 import type { TableName } from './schema';
 
 const DATABASE_FORMAT_VERSION = 1;
@@ -24,15 +23,19 @@ export class PersistedStore extends RecordStore {
   /** Rejects if the database cannot be read completely. */
   static async load(database: Database): Promise<PersistedStore> {
     await prepareSchema(database);
-    const tables: Record<string, Record<string, Row>> = {};
-    for (const row of await database.selectRows('SELECT table_id, row_id, json FROM records')) {
-      (tables[String(row.table_id)] ??= {})[String(row.row_id)] = JSON.parse(String(row.json));
-    }
-    return new PersistedStore(database, tables);
+    const rows = await database.selectRows('SELECT table_id, row_id, json FROM records');
+    return new PersistedStore(
+      database,
+      rows.map((row) => ({
+        table: row.table_id as TableName,
+        id: String(row.row_id),
+        json: String(row.json),
+      })),
+    );
   }
 
-  private constructor(database: Database, tables: Record<string, Record<string, Row>>) {
-    super(tables);
+  private constructor(database: Database, storedRecords: StoredRecord[]) {
+    super(storedRecords);
     this.database = database;
     this.addRecordListener(null, null, (table, id) => {
       this.dirtyRecords.set(getRecordKey(table, id), { table, id });

@@ -45,4 +45,11 @@ describe('RecordStore', () => {
 
     expect(store.getRecord('sessions', 'later')).toBeUndefined();
   });
+
+  it('throws when a listener changes a record', () => {
+    const store = createStoreWithSessions();
+    store.addRecordListener('sessions', 'later', () => store.deleteRecord('sessions', 'earlier'));
+
+    expect(() => store.updateRecord('sessions', 'later', { name: 'C' })).toThrow('must defer its changes');
+  });
 });

@@ -1,36 +1,42 @@
-import { createIndexes, createStore, type Indexes, type Row, type Store } from 'tinybase';
+import { createIndexes, createStore } from 'tinybase';
 
 import type { Unsubscribe } from '../services/task';
 import { INDEXES, type IndexedRecord, type IndexName, type TableName, type Tables } from './schema';
+
+/** A row holds its record as JSON in this one cell, because TinyBase drops a text cell that starts with U+FFFD. */
+const JSON_CELL = 'json';
+
+export interface StoredRecord {
+  table: TableName;
+  id: string;
+  json: string;
+}
 
 /**
  * Typed access to the TinyBase store. Records are immutable: `getRecord` returns the same object until the record
  * changes, which lets React skip unchanged rows.
  */
 export class RecordStore {
-  private readonly store: Store;
-  private readonly indexes: Indexes;
-  private readonly recordCache = new Map<string, object>();
+  private readonly store = createStore();
+  private readonly indexes = createIndexes(this.store);
+  private readonly parsedRecords = new Map<string, unknown>();
+  private isNotifying = false;
 
-  constructor(initialTables: Record<string, Record<string, Row>> = {}) {
-    this.store = createStore().setTables(initialTables);
-    this.indexes = createIndexes(this.store);
+  /** Throws if a record is not valid JSON. */
+  constructor(storedRecords: StoredRecord[] = []) {
+    this.runTransaction(() => storedRecords.forEach((storedRecord) => this.setStoredRecord(storedRecord)));
     for (const [indexName, { table, getKey }] of Object.entries(INDEXES)) {
       this.indexes.setIndexDefinition(
         indexName,
         table,
-        (getCell) => getKey(getCell as never),
-        (getCell) => Date.parse(getCell('createdAt') as string),
+        (_, id) => getKey(this.getRecord(table, id) as never),
+        (_, id) => Date.parse(this.getRecord(table, id)!.createdAt),
       );
     }
   }
 
   getRecord<Table extends TableName>(table: Table, id: string): Tables[Table] | undefined {
-    const cacheKey = getRecordKey(table, id);
-    if (!this.recordCache.has(cacheKey) && this.store.hasRow(table, id)) {
-      this.recordCache.set(cacheKey, this.store.getRow(table, id));
-    }
-    return this.recordCache.get(cacheKey) as Tables[Table] | undefined;
+    return this.parsedRecords.get(getRecordKey(table, id)) as Tables[Table] | undefined;
   }
 
   listRecords<Table extends TableName>(table: Table): Tables[Table][] {
@@ -52,8 +58,7 @@ export class RecordStore {
   }
 
   setRecord<Table extends TableName>(table: Table, record: Tables[Table]): void {
-    this.recordCache.delete(getRecordKey(table, record.id));
-    this.store.setRow(table, record.id, record as unknown as Row);
+    this.setStoredRecord({ table, id: record.id, json: JSON.stringify(record) });
   }
 
   /** Does nothing if the record does not exist, so that late work cannot bring back a deleted record. */
@@ -63,7 +68,8 @@ export class RecordStore {
   }
 
   deleteRecord(table: TableName, id: string): void {
-    this.recordCache.delete(getRecordKey(table, id));
+    this.checkWritable();
+    this.parsedRecords.delete(getRecordKey(table, id));
     this.store.delRow(table, id);
   }
 
@@ -74,16 +80,21 @@ export class RecordStore {
 
   /**
    * Listens to one record; a null `table` or `id` matches any.
-   * TinyBase discards changes made inside a listener, so defer them with `queueMicrotask`.
+   * A listener that changes records must defer that with `queueMicrotask`.
    */
   addRecordListener(
     table: TableName | null,
     id: string | null,
     listener: (table: TableName, id: string) => void,
   ): Unsubscribe {
-    const listenerId = this.store.addRowListener(table, id, (_, changedTable, changedId) =>
-      listener(changedTable as TableName, changedId),
-    );
+    const listenerId = this.store.addRowListener(table, id, (_, changedTable, changedId) => {
+      this.isNotifying = true;
+      try {
+        listener(changedTable as TableName, changedId);
+      } finally {
+        this.isNotifying = false;
+      }
+    });
     return () => this.store.delListener(listenerId);
   }
 
@@ -91,6 +102,18 @@ export class RecordStore {
   addIndexListener(index: IndexName, key: string, listener: () => void): Unsubscribe {
     const listenerId = this.indexes.addSliceRowIdsListener(index, key, listener);
     return () => this.indexes.delListener(listenerId);
+  }
+
+  private setStoredRecord({ table, id, json }: StoredRecord): void {
+    this.checkWritable();
+    if (this.store.getCell(table, id, JSON_CELL) === json) return;
+    this.parsedRecords.set(getRecordKey(table, id), JSON.parse(json));
+    this.store.setCell(table, id, JSON_CELL, json);
+  }
+
+  /** TinyBase would silently discard the change. */
+  private checkWritable(): void {
+    if (this.isNotifying) throw new Error('A record listener must defer its changes with queueMicrotask');
   }
 }
 

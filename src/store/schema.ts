@@ -29,13 +29,9 @@ export const DELETED_SESSIONS_KEY = ':deleted';
 /** The key of an index that lists a whole table. */
 export const ALL_KEY = ':all';
 
-type GetField<Table extends TableName> = <Field extends keyof Tables[Table]>(
-  field: Field,
-) => Tables[Table][Field];
-
 export interface IndexDefinition<Table extends TableName> {
   table: Table;
-  getKey: (getField: GetField<Table>) => string;
+  getKey: (record: Tables[Table]) => string;
 }
 
 function defineIndex<Table extends TableName>(
@@ -47,13 +43,13 @@ function defineIndex<Table extends TableName>(
 
 /** Each index groups a table's records by a key and orders each group by `createdAt`, oldest first. */
 export const INDEXES = {
-  sessionsByList: defineIndex('sessions', (getField) =>
-    getField('deletedAt') === null ? (getField('timeLapseId') ?? SINGLE_SESSIONS_KEY) : DELETED_SESSIONS_KEY,
+  sessionsByList: defineIndex('sessions', ({ deletedAt, timeLapseId }) =>
+    deletedAt === null ? (timeLapseId ?? SINGLE_SESSIONS_KEY) : DELETED_SESSIONS_KEY,
   ),
   allTimeLapses: defineIndex('timeLapses', () => ALL_KEY),
   allCalibrationProfiles: defineIndex('calibrationProfiles', () => ALL_KEY),
-  calibrationPointsBySession: defineIndex('calibrationPoints', (getField) => getField('sessionId')),
-  regionsBySession: defineIndex('regions', (getField) => getField('sessionId')),
+  calibrationPointsBySession: defineIndex('calibrationPoints', ({ sessionId }) => sessionId),
+  regionsBySession: defineIndex('regions', ({ sessionId }) => sessionId),
 };
 export type IndexName = keyof typeof INDEXES;
 export type IndexedRecord<Index extends IndexName> = Tables[(typeof INDEXES)[Index]['table']];
