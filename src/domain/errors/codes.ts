@@ -45,6 +45,8 @@ const importErrorCodes = [
   'archiveNotSession',
   'archiveUnsafeEntry',
   'archiveTooLarge',
+  'archiveIncomplete',
+  'framesNotBracket',
   'formatVersionTooNew',
   'sessionFileInvalid',
   'sharingUnavailable',

@@ -45,6 +45,9 @@ const FAILURE_TEXTS: Record<ErrorCode, string> = {
   archiveNotSession: '{file} holds no session. Choose a ZIP that this app exported.',
   archiveUnsafeEntry: '{file} has files that point outside its session. Export it again.',
   archiveTooLarge: '{file} holds more data than a session can. Export it again.',
+  archiveIncomplete: '{file} lacks some of its session’s files. Export it again.',
+  framesNotBracket:
+    'These frames repeat exposures or were taken far apart in time. Choose the frames of one bracket at a time.',
   formatVersionTooNew: 'This data was saved by a newer version of the app. Update the app to open it.',
   sessionFileInvalid: 'The session data in this file is damaged. Export it again.',
   sharingUnavailable: 'Sharing is not available right now. Try again.',
