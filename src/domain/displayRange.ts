@@ -5,6 +5,8 @@ import {
   type LuminanceRange,
   type ScaleType,
 } from './colorScale';
+import { formatCompact, formatExact } from './formatNumber';
+import type { Locale } from './locale';
 
 export type RangeLimit = keyof LuminanceRange;
 
@@ -53,4 +55,9 @@ export function adaptRangeToScale(
 /** Multiplies both limits: by k to display a stored range, by 1/k to store a displayed one. */
 export function scaleRange({ min, max }: LuminanceRange, factor: number): LuminanceRange {
   return { min: min * factor, max: max * factor };
+}
+
+/** Formats a limit with three significant digits, or with up to five if the user chose it. */
+export function formatRangeLimit(cdm2: number, isCustom: boolean, locale: Locale): string {
+  return isCustom ? formatExact(Number(cdm2.toPrecision(5)), locale) : formatCompact(cdm2, locale);
 }

@@ -1,10 +1,21 @@
-import type { Point, Shape } from './geometry';
+import type { Point, Shape, Size } from './geometry';
 
 export const MAX_POINT_RADIUS_PX = 50;
 export const MIN_POLYGON_VERTEX_COUNT = 3;
 
 export function createPointShape(point: Point, radiusPx: number): Shape {
   return { type: 'point', points: [point], radiusPx };
+}
+
+/** Returns the polygon that covers every pixel of an image. */
+export function createFrameShape({ width, height }: Size): Shape {
+  const points = [
+    { x: 0, y: 0 },
+    { x: width - 1, y: 0 },
+    { x: width - 1, y: height - 1 },
+    { x: 0, y: height - 1 },
+  ];
+  return { type: 'polygon', points, radiusPx: null };
 }
 
 /** Returns only the geometry of a record that extends `Shape`. */

@@ -4,15 +4,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { ColorScale } from '../../domain/colorScale';
-import { toFailure } from '../../domain/errors/AppError';
-import { describeFailure } from '../../domain/errors/describeFailure';
 import type { Point, Size } from '../../domain/geometry';
+import { encodeLuminance } from '../../domain/luminanceCode';
 import type { MapMode } from '../../domain/records/mapSettings';
-import { Banner } from '../../ui/Banner';
 import { LoadingView } from '../../ui/LoadingView';
 import { spacing } from '../../ui/tokens';
 import { useLayoutSize } from '../../ui/useLayoutSize';
-import { useLocale } from '../RuntimeContext';
+import { FailureBanner } from '../FailureBanner';
 import { ImageFrame } from './ImageFrame';
 import { MapCanvas } from './MapCanvas';
 import { MapContext } from './MapContext';
@@ -39,6 +37,8 @@ interface LuminanceMapProps {
   colorScale: ColorScale;
   /** The factor from the source's uncalibrated luminance to displayed units. */
   factorK: number;
+  /** In displayed units. If set, it overrides `mode`: brighter pixels are highlighted on a gray image. */
+  highlightThresholdCdm2?: number;
   /** The height that a sheet covers. Zooming out and panning bring the whole image above it. */
   bottomInset?: number;
   /** Starts at the map's full width where that hides little of the image. Otherwise the whole image is shown. */
@@ -68,6 +68,7 @@ function MeasuredMap({
   mode,
   colorScale,
   factorK,
+  highlightThresholdCdm2,
   bottomInset = 0,
   shouldFill = false,
   outlines = [],
@@ -77,7 +78,6 @@ function MeasuredMap({
   ref,
   mapSize,
 }: LuminanceMapProps & { mapSize: Size }): ReactElement {
-  const locale = useLocale();
   const { width, height } = source.size;
   const layout = useMemo(
     () => ({
@@ -94,13 +94,16 @@ function MeasuredMap({
     onDoubleTap: zoomAt,
   });
   const { viewport, settledViewport, gesture, animateViewport } = useViewport(layout, shouldFill, handleTap);
-  const { textures, error, retry } = useMapTextures(source, mode === 'original', settledViewport, mapSize);
+  const highlightCode =
+    highlightThresholdCdm2 === undefined ? undefined : encodeLuminance(highlightThresholdCdm2 / factorK);
+  const isToneMapped = mode === 'original' && highlightCode === undefined;
+  const { textures, error, retry } = useMapTextures(source, isToneMapped, settledViewport, mapSize);
 
   const dragPoint = useSharedValue({ x: 0, y: 0 });
   const [isDragging, setIsDragging] = useState(false);
   const context = useMemo(
-    () => ({ layout, viewport, dragPoint, isDragging, setIsDragging }),
-    [layout, viewport, dragPoint, isDragging],
+    () => ({ layout, viewport, dragPoint, isDragging, setIsDragging, handleTap }),
+    [layout, viewport, dragPoint, isDragging, handleTap],
   );
 
   function reportTap(position: Point): void {
@@ -124,6 +127,7 @@ function MeasuredMap({
         colorScale={colorScale}
         factorK={factorK}
         isCoverage={mode === 'coverage'}
+        highlightCode={highlightCode}
         isPixelated={settledViewport.scale >= MIN_PIXELATED_SCALE}
         outlines={outlines}
       />
@@ -142,11 +146,7 @@ function MeasuredMap({
       )}
       <View style={[styles.status, { bottom: bottomInset }]}>
         {error ? (
-          <Banner
-            tone="danger"
-            message={describeFailure(toFailure(error), locale)}
-            action={{ label: 'Retry', onPress: retry }}
-          />
+          <FailureBanner error={error} onRetry={retry} />
         ) : (
           textures.length === 0 && <LoadingView message="Loading the image…" />
         )}

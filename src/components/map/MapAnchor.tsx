@@ -19,13 +19,21 @@ interface MapAnchorProps {
    * which stays inside the map, moves below where there is no room, and hides for the loupe.
    */
   calloutGap?: number;
+  /** Keeps a callout visible beside the loupe. */
+  isShownDuringDrag?: boolean;
   /** If false, touches reach the map. */
   isInteractive?: boolean;
   children: ReactNode;
 }
 
 /** Pins views of constant size to an image point. */
-export function MapAnchor({ point, calloutGap, isInteractive, children }: MapAnchorProps): ReactElement {
+export function MapAnchor({
+  point,
+  calloutGap,
+  isShownDuringDrag,
+  isInteractive,
+  children,
+}: MapAnchorProps): ReactElement {
   const { viewport, layout, isDragging } = useMapContext();
   const [{ width, height }, handleLayout] = useLayoutSize();
 
@@ -42,7 +50,7 @@ export function MapAnchor({ point, calloutGap, isInteractive, children }: MapAnc
     }
     return { transform: [{ translateX: left }, { translateY: top }] };
   });
-  const isHidden = width === 0 || (isDragging && calloutGap !== undefined);
+  const isHidden = width === 0 || (isDragging && calloutGap !== undefined && !isShownDuringDrag);
 
   return (
     <Animated.View

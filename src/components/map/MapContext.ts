@@ -12,6 +12,8 @@ export interface MapContextValue {
   dragPoint: SharedValue<Point>;
   isDragging: boolean;
   setIsDragging: (isDragging: boolean) => void;
+  /** Treats a position in the map as tapped. */
+  handleTap: (position: Point) => void;
 }
 
 export const MapContext = createContext<MapContextValue | null>(null);

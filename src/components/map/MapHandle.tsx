@@ -36,7 +36,7 @@ interface MapHandleProps {
   /** Receives each pixel of a drag, inside the image. Pass it back as `point`. */
   onMove: (pixel: Point) => void;
   onMoveEnd?: (pixel: Point) => void;
-  /** Receives the pixel under the finger. */
+  /** Receives the pixel under the finger. Without it, the map receives the tap. */
   onTap?: (pixel: Point) => void;
   /** The marker, centered on `point`. Defaults to a white dot. */
   children?: ReactNode;
@@ -52,7 +52,7 @@ export function MapHandle({
   children = <View style={styles.dot} />,
 }: MapHandleProps): ReactElement {
   const { haptics } = useServices();
-  const { viewport, layout, dragPoint, setIsDragging } = useMapContext();
+  const { viewport, layout, dragPoint, setIsDragging, handleTap } = useMapContext();
   const { imageSize } = layout;
   const isActive = useSharedValue(false);
   /** From the finger's position in the window to the handle's position in the map. */
@@ -72,7 +72,8 @@ export function MapHandle({
   const reportTap = useStableCallback((offset: Point) => {
     const center = toMapPosition(viewport.get(), point);
     const position = { x: center.x + offset.x, y: center.y + offset.y };
-    onTap?.(clampPixel(toImagePixel(viewport.get(), position), imageSize));
+    if (onTap) onTap(clampPixel(toImagePixel(viewport.get(), position), imageSize));
+    else handleTap(position);
   });
 
   const pan = usePanGesture({

@@ -13,6 +13,7 @@ import {
   type SkImage,
 } from 'react-native-skia';
 
+import { colors } from '../../ui/tokens';
 import { COVERAGE_COLORS } from './coverageStyles';
 import { getLuminanceShader } from './luminanceShader';
 import { ShapeOutline, type MapOutline } from './ShapeOutline';
@@ -26,7 +27,9 @@ export interface SceneContent {
   textures: MapTexture[];
   colorTableImage: SkImage;
   isCoverage: boolean;
-  /** The luminance codes of black and of the lightest gray in the coverage mode. */
+  /** If set, pixels above this luminance code are highlighted on gray. */
+  highlightCode: number | undefined;
+  /** The luminance codes of black and of the lightest gray. */
   grayCodes: [number, number];
   /** If true, a tone-mapped texture shows square pixels. */
   isPixelated: boolean;
@@ -39,6 +42,7 @@ export function MapScene({
   textures,
   colorTableImage,
   isCoverage,
+  highlightCode = -1,
   grayCodes: [minGrayCode, maxGrayCode],
   isPixelated,
   outlines,
@@ -47,12 +51,14 @@ export function MapScene({
     () => ({
       pixelRatio: PixelRatio.get(),
       isCoverage: Number(isCoverage),
+      highlightCode,
+      highlightColor: Array.from(Skia.Color(colors.accent)),
       grayCodes: [minGrayCode, maxGrayCode],
       uncertainColor: Array.from(Skia.Color(COVERAGE_COLORS.uncertain)),
       tooDarkColor: Array.from(Skia.Color(COVERAGE_COLORS.tooDark)),
       clippedColor: Array.from(Skia.Color(COVERAGE_COLORS.clipped)),
     }),
-    [isCoverage, minGrayCode, maxGrayCode],
+    [isCoverage, highlightCode, minGrayCode, maxGrayCode],
   );
   const uniforms = useDerivedValue(() => ({ ...constantUniforms, scale: viewport.get().scale }));
   const transform = useDerivedValue(() => {

@@ -5,31 +5,38 @@ import { PATTERN_SIZE } from './coverageStyles';
 
 const TABLE_SIDE = 256;
 
-/** Positions are in image pixels. The coverage indices are those of `COVERAGE_CLASSES`. */
+/**
+ * Positions are in image pixels. The coverage indices are those of `COVERAGE_CLASSES`. A negative
+ * `highlightCode` turns the highlight off.
+ */
 const SHADER_SOURCE = `
 uniform shader luminance;
 uniform shader colorTable;
 uniform float scale;
 uniform float pixelRatio;
 uniform float isCoverage;
+uniform float highlightCode;
+uniform float4 highlightColor;
 uniform float2 grayCodes;
 uniform float4 uncertainColor;
 uniform float4 tooDarkColor;
 uniform float4 clippedColor;
 
-float3 getCoverageColor(float3 bytes, float2 position) {
-  float level = saturate((bytes.r * 256.0 + bytes.g - grayCodes.x) / (grayCodes.y - grayCodes.x));
-  float3 gray = float3(0.08 + 0.62 * level);
+float3 getCoverageColor(float coverage, float3 gray, float2 position) {
   float2 cell = fract(position * scale / ${PATTERN_SIZE}.0);
-  if (bytes.b > 2.5) return clippedColor.rgb * (fract(cell.x + cell.y) < 0.6 ? 1.0 : 0.45);
-  if (bytes.b > 1.5) return tooDarkColor.rgb * (distance(cell, float2(0.5)) < 0.3 ? 1.0 : 0.4);
-  if (bytes.b > 0.5) return mix(gray * 0.6, uncertainColor.rgb, cell.y < 0.35 ? 1.0 : 0.3);
+  if (coverage > 2.5) return clippedColor.rgb * (fract(cell.x + cell.y) < 0.6 ? 1.0 : 0.45);
+  if (coverage > 1.5) return tooDarkColor.rgb * (distance(cell, float2(0.5)) < 0.3 ? 1.0 : 0.4);
+  if (coverage > 0.5) return mix(gray * 0.6, uncertainColor.rgb, cell.y < 0.35 ? 1.0 : 0.3);
   return gray;
 }
 
 float3 getColor(float2 position) {
   float3 bytes = floor(float3(luminance.eval(position).rgb) * 255.0 + 0.5);
-  if (isCoverage > 0.5) return getCoverageColor(bytes, position);
+  float code = bytes.r * 256.0 + bytes.g;
+  float level = saturate((code - grayCodes.x) / (grayCodes.y - grayCodes.x));
+  float3 gray = float3(0.06 + 0.7 * level * level);
+  if (highlightCode >= 0.0) return code > highlightCode ? highlightColor.rgb : gray * 0.75;
+  if (isCoverage > 0.5) return getCoverageColor(bytes.b, gray, position);
   return colorTable.eval(bytes.gr + 0.5).rgb;
 }
 

@@ -39,7 +39,7 @@ export function useDoubleTap({
 
   useEffect(() => () => clearTimeout(pendingTap.current?.timer), []);
 
-  return (position) => {
+  return useStableCallback((position: Point) => {
     if (pendingTap.current && getDistance(pendingTap.current.position, position) <= MAX_DOUBLE_TAP_DISTANCE) {
       takePendingPosition();
       onDoubleTap(position);
@@ -48,5 +48,5 @@ export function useDoubleTap({
     reportPendingTap();
     pendingTap.current = { position, timer: setTimeout(reportPendingTap, DOUBLE_TAP_TIMEOUT_MS) };
     if (isImmediate) onSingleTap(position);
-  };
+  });
 }

@@ -7,7 +7,8 @@ import {
   scaleTypeSchema,
   type ColorScale,
 } from '../colorScale';
-import type { ImageSummary } from '../measurement';
+import { DEFAULT_GLARE_THRESHOLD_CDM2, DEFAULT_REFERENCE_MULTIPLE } from '../glare';
+import type { ImageSummary, Statistics } from '../measurement';
 import { idSchema } from './id';
 import type { Settings } from './settings';
 
@@ -27,8 +28,8 @@ export type GlareSettings = z.infer<typeof glareSettingsSchema>;
 
 const DEFAULT_GLARE_SETTINGS: GlareSettings = {
   thresholdType: 'absolute',
-  thresholdCdm2: 2000,
-  referenceMultiple: 5,
+  thresholdCdm2: DEFAULT_GLARE_THRESHOLD_CDM2,
+  referenceMultiple: DEFAULT_REFERENCE_MULTIPLE,
   illuminanceLx: null,
 };
 
@@ -66,4 +67,15 @@ export function resolveColorScale(
 ): ColorScale {
   const { min, max } = range ?? getDefaultRange(summary);
   return { ramp, scale, min: min * factorK, max: max * factorK };
+}
+
+/** Returns the glare threshold in displayed units. Without a reference region, the fixed threshold applies. */
+export function resolveGlareThreshold(
+  glare: GlareSettings,
+  reference: Statistics | undefined,
+  factorK: number,
+): { cdm2: number; isRelative: boolean } {
+  return glare.thresholdType === 'relative' && reference !== undefined && reference.mean > 0
+    ? { cdm2: glare.referenceMultiple * reference.mean * factorK, isRelative: true }
+    : { cdm2: glare.thresholdCdm2, isRelative: false };
 }

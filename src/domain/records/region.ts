@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../dateTime';
-import { shapeSchema } from '../geometry';
+import { shapeSchema, type ShapeType } from '../geometry';
 import { statisticsSchema } from '../measurement';
 import { idSchema } from './id';
 
@@ -14,3 +14,13 @@ export const regionSchema = shapeSchema.extend({
   stats: statisticsSchema,
 });
 export type Region = z.infer<typeof regionSchema>;
+
+export const SHAPE_LABELS: Record<ShapeType, string> = { point: 'Point', line: 'Line', polygon: 'Polygon' };
+
+/** Returns the first name of the form "Polygon 1" that none of `regions` has. */
+export function createRegionName(type: ShapeType, regions: { name: string }[]): string {
+  const names = new Set(regions.map(({ name }) => name));
+  let number = 1;
+  while (names.has(`${SHAPE_LABELS[type]} ${number}`)) number++;
+  return `${SHAPE_LABELS[type]} ${number}`;
+}

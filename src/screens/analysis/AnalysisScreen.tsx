@@ -1,12 +1,72 @@
+import { useQuery } from '@tanstack/react-query';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../components/RuntimeContext';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { MissingSessionScreen } from '../../components/sessions/MissingSessionScreen';
+import { SessionPicker } from '../../components/sessions/SessionPicker';
+import { toFailure } from '../../domain/errors/AppError';
+import { describeFailure } from '../../domain/errors/describeFailure';
+import { isSessionReady, type ReadySession } from '../../domain/records/session';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRecord } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { LoadingView } from '../../ui/LoadingView';
+import { MessageView } from '../../ui/MessageView';
 import { Screen } from '../../ui/Screen';
+import { getHdrImage } from '../../workflows/storagePaths';
+import { Workspace } from './Workspace';
 
-export function AnalysisScreen(): ReactElement {
+export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>): ReactElement {
+  const { sessionId } = route.params;
+  const session = useRecord('sessions', sessionId ?? null);
+
+  if (sessionId === undefined) {
+    return <SessionPicker title="Analysis" onSelect={(id) => navigation.setParams({ sessionId: id })} />;
+  }
+  if (!isSessionReady(session) || session.deletedAt !== null) return <MissingSessionScreen />;
+  return (
+    <SessionAnalysis
+      key={session.id}
+      session={session}
+      onChooseSession={() => navigation.setParams({ sessionId: undefined })}
+    />
+  );
+}
+
+interface SessionAnalysisProps {
+  session: ReadySession;
+  onChooseSession: () => void;
+}
+
+function SessionAnalysis({ session, onChooseSession }: SessionAnalysisProps): ReactElement {
+  const { engine, locale } = useServices();
+  const image = getHdrImage(session);
+  // Opening also fills the engine's cache, so it is repeated on each visit.
+  const { data, error, refetch } = useQuery({
+    queryKey: ['openImage', image],
+    queryFn: () => engine.openImage({ image }),
+    gcTime: 0,
+  });
+
+  if (data) return <Workspace session={session} histogram={data.histogram} />;
   return (
     <Screen>
-      <ScreenHeader title="Analysis" />
+      <ScreenHeader title={session.name} />
+      {error ? (
+        <MessageView
+          icon={ImageOff}
+          tone="danger"
+          title="This session did not open"
+          message={describeFailure(toFailure(error), locale)}
+        >
+          <Button label="Retry" onPress={() => void refetch()} />
+          <Button label="Choose another session" variant="link" onPress={onChooseSession} />
+        </MessageView>
+      ) : (
+        <LoadingView message="Reading the luminance data…" />
+      )}
     </Screen>
   );
 }

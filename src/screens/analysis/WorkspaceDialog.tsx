@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { RenameDialog } from '../../components/RenameDialog';
+import { useRuntime } from '../../components/RuntimeContext';
+import { IlluminanceDialog } from './glare/IlluminanceDialog';
+import { ThresholdDialog } from './glare/ThresholdDialog';
+import { RangeDialog } from './scale/RangeDialog';
+import type { WorkspaceState } from './useWorkspace';
+
+/** All typing happens in dialogs, which stay above the keyboard in both orientations. */
+export function WorkspaceDialog({ workspace }: { workspace: WorkspaceState }): ReactElement | null {
+  const { store } = useRuntime();
+  const { view, dialog, setDialog } = workspace;
+  const closeDialog = (): void => setDialog(null);
+
+  switch (dialog?.type) {
+    case 'range':
+      return <RangeDialog view={view} focusedLimit={dialog.limit} onClose={closeDialog} />;
+    case 'threshold':
+      return <ThresholdDialog view={view} onClose={closeDialog} />;
+    case 'illuminance':
+      return <IlluminanceDialog view={view} onClose={closeDialog} />;
+    case 'rename':
+      return (
+        <RenameDialog
+          title="Rename region"
+          initialName={dialog.region.name}
+          onSave={(name) => store.updateRecord('regions', dialog.region.id, { name })}
+          onClose={closeDialog}
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,122 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CalibrationBadge } from '../../../components/CalibrationBadge';
+import { HistogramChart } from '../../../components/charts/HistogramChart';
+import { ProfileChart } from '../../../components/charts/ProfileChart';
+import { FailureBanner } from '../../../components/FailureBanner';
+import { useLocale } from '../../../components/RuntimeContext';
+import { formatRatio } from '../../../domain/describeStatistics';
+import { scaleHistogram } from '../../../domain/measurement';
+import type { Region } from '../../../domain/records/region';
+import { pickShape } from '../../../domain/shapes';
+import { IconButton } from '../../../ui/IconButton';
+import { layout, Row } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
+import { useMeasurement } from '../useMeasurement';
+import type { SessionView } from '../useSessionView';
+import { RadiusSlider } from './RadiusSlider';
+import { StatisticsGrid } from './StatisticsGrid';
+import type { RegionEditor } from './useRegionEditor';
+
+interface RegionDetailsProps {
+  view: SessionView;
+  editor: RegionEditor;
+  region: Region;
+  isCompact: boolean;
+  onRename: () => void;
+}
+
+/** The statistics and chart of the selected region, which follow its handles. Give it the region's id as `key`. */
+export function RegionDetails({
+  view,
+  editor,
+  region,
+  isCompact,
+  onRename,
+}: RegionDetailsProps): ReactElement {
+  const locale = useLocale();
+  const { factorK, colorScale, reference } = view;
+  const shape = pickShape(region);
+  const { data, error, refetch } = useMeasurement(view.image, shape);
+  const statistics = data?.statistics ?? region.stats;
+
+  const ratio = reference && formatRatio(statistics, reference.stats, locale);
+  const comparison = reference?.id === region.id ? 'reference' : ratio && `${ratio} to ${reference?.name}`;
+
+  function previewRadius(radiusPx: number): void {
+    editor.setRadiusPx(radiusPx);
+    editor.previewShape({ ...shape, radiusPx });
+  }
+
+  return (
+    <View>
+      <Row style={styles.header}>
+        <View style={layout.fill}>
+          <Text variant="headline" role="heading" numberOfLines={1}>
+            {region.name}
+          </Text>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {comparison ? `cd/m² · ${comparison}` : 'cd/m²'}
+          </Text>
+        </View>
+        <CalibrationBadge isCalibrated={view.isCalibrated} />
+        <View style={styles.actions}>
+          <IconButton
+            icon={Pencil}
+            color="secondaryText"
+            accessibilityLabel={`Rename ${region.name}`}
+            onPress={onRename}
+          />
+          <IconButton
+            icon={Trash}
+            color="secondaryText"
+            accessibilityLabel={`Delete ${region.name}`}
+            onPress={() => editor.removeRegion(region)}
+          />
+        </View>
+      </Row>
+      <StatisticsGrid
+        statistics={statistics}
+        factorK={factorK}
+        meanLabel={region.type === 'line' ? 'Average' : 'Mean'}
+      />
+      {region.radiusPx !== null && (
+        <RadiusSlider
+          radiusPx={region.radiusPx}
+          onChange={previewRadius}
+          onChangeEnd={(radiusPx) => editor.saveShape({ ...shape, radiusPx })}
+        />
+      )}
+      <View style={region.type === 'point' ? styles.pointChart : styles.chart}>
+        <FailureBanner error={error} onRetry={() => void refetch()} />
+        {data && region.type === 'line' && (
+          <ProfileChart
+            profile={data.profile}
+            factorK={factorK}
+            colorScale={colorScale}
+            cursorFraction={editor.cursorFraction}
+            onScrub={editor.setCursorFraction}
+          />
+        )}
+        {data && region.type !== 'line' && (
+          <HistogramChart
+            histogram={scaleHistogram(data.histogram, factorK)}
+            colorScale={colorScale}
+            barHeight={isCompact || region.type === 'point' ? 36 : 56}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 48 },
+  actions: { flexDirection: 'row', marginLeft: -spacing.xs, marginRight: -spacing.md },
+  chart: { minHeight: 88, paddingVertical: spacing.sm },
+  pointChart: { minHeight: 76, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+
+import type { RangeLimit } from '../../domain/displayRange';
+import type { Point } from '../../domain/geometry';
+import type { Region } from '../../domain/records/region';
+import type { ReadySession } from '../../domain/records/session';
+import { useGlare, type Glare } from './glare/useGlare';
+import { useRegionEditor, type RegionEditor } from './regions/useRegionEditor';
+import { isShapeTool, type Tool } from './ToolBar';
+import { OPEN_INDEX } from './ToolSheet';
+import { useSessionView, type SessionView } from './useSessionView';
+
+export type OpenDialog =
+  | { type: 'range'; limit: RangeLimit }
+  | { type: 'rename'; region: Region }
+  | { type: 'threshold' }
+  | { type: 'illuminance' };
+
+/** The state that the map, the panel and the dialogs share. It outlives a rotation, which replaces the panel. */
+export interface WorkspaceState {
+  view: SessionView;
+  editor: RegionEditor;
+  glare: Glare;
+  tool: Tool;
+  isListOpen: boolean;
+  sheetIndex: number;
+  dialog: OpenDialog | null;
+  /** `tapCount` tells two taps on one pixel apart. */
+  readout: { pixel: Point; tapCount: number } | null;
+  selectedSourceIndex: number | null;
+  selectTool: (tool: Tool) => void;
+  selectRegion: (region: Region) => void;
+  selectSource: (index: number, center: Point) => void;
+  tapPixel: (pixel: Point) => void;
+  showMaximum: () => void;
+  setIsListOpen: (isListOpen: boolean) => void;
+  setSheetIndex: (index: number) => void;
+  setDialog: (dialog: OpenDialog | null) => void;
+}
+
+/** `revealPoint` pans the map to an image point. */
+export function useWorkspace(session: ReadySession, revealPoint: (point: Point) => void): WorkspaceState {
+  const [tool, setTool] = useState<Tool>('scale');
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [sheetIndex, setSheetIndex] = useState(OPEN_INDEX);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const [readout, setReadout] = useState<WorkspaceState['readout']>(null);
+  const [source, setSource] = useState<{ index: number; thresholdCdm2: number } | null>(null);
+  const view = useSessionView(session);
+  const editor = useRegionEditor(view, isShapeTool(tool) ? tool : 'point');
+  const glare = useGlare(view, tool === 'glare');
+
+  function showTool(nextTool: Tool): void {
+    setTool(nextTool);
+    setIsListOpen(false);
+    setReadout(null);
+    setSheetIndex(OPEN_INDEX);
+  }
+
+  function selectTool(nextTool: Tool): void {
+    showTool(nextTool);
+    // Tapping the current tool to reopen the sheet keeps a drawing in progress.
+    if (nextTool !== tool || editor.draft.shape === null) editor.selectRegion(null);
+  }
+
+  function selectRegion(region: Region): void {
+    showTool(region.type);
+    editor.selectRegion(region.id);
+    revealPoint(region.points[0]!);
+  }
+
+  function selectSource(index: number, center: Point): void {
+    setSource({ index, thresholdCdm2: glare.threshold.cdm2 });
+    setSheetIndex(OPEN_INDEX);
+    revealPoint(center);
+  }
+
+  function tapPixel(pixel: Point): void {
+    if (isShapeTool(tool)) {
+      setIsListOpen(false);
+      editor.draft.addVertex(pixel);
+    } else {
+      setReadout((previous) => ({ pixel, tapCount: (previous?.tapCount ?? 0) + 1 }));
+    }
+  }
+
+  function showMaximum(): void {
+    tapPixel(session.summary.maxPosition);
+    setSheetIndex(OPEN_INDEX);
+    revealPoint(session.summary.maxPosition);
+  }
+
+  return {
+    view,
+    editor,
+    glare,
+    tool,
+    isListOpen,
+    sheetIndex,
+    dialog,
+    readout,
+    selectedSourceIndex: source?.thresholdCdm2 === glare.threshold.cdm2 ? source.index : null,
+    selectTool,
+    selectRegion,
+    selectSource,
+    tapPixel,
+    showMaximum,
+    setIsListOpen,
+    setSheetIndex,
+    setDialog,
+  };
+}
