@@ -61,7 +61,8 @@ export function planBracket(scene: SceneRange, lens: LensCapabilities): number[]
   ).length;
   const startIndex = Math.max(unclippedCount - 1 - BRACKET_STEP_EV, 0);
   const bracket = extendToShadows(timesSec[startIndex]!, scene, lens);
-  if (startIndex === 0 || !findShortfall(bracket, scene).isShadowTooDark) return bracket;
+  const hasShadowHeadroom = !findShortfall(bracket.slice(0, -1), scene).isShadowTooDark;
+  if (startIndex === 0 || hasShadowHeadroom) return bracket;
 
   // A series that starts 1 EV shorter may end 1 EV closer to the lens's longest time.
   const shiftedBracket = extendToShadows(timesSec[startIndex - 1]!, scene, lens);

@@ -11,6 +11,9 @@ import { colors } from '../../ui/tokens';
 
 const MAX_TICK_COUNT = 64;
 
+/** Fewer ticks are wide, and would look heavy at full height. */
+const MIN_TALL_TICK_COUNT = 30;
+
 const TICK_COLORS: Record<ShotStatus, string> = {
   completed: colors.text,
   missed: colors.danger,
@@ -34,7 +37,7 @@ export function ShotsCard({ timeLapse, children }: ShotsCardProps): ReactElement
         <Stat label="Missed" value={String(timeLapse.missed)} />
         {children}
       </Row>
-      <View aria-hidden style={styles.ticks}>
+      <View aria-hidden style={[styles.ticks, timeLapse.count < MIN_TALL_TICK_COUNT && styles.flatTicks]}>
         {groupShotStatuses(timeLapse, MAX_TICK_COUNT).map((status, index) => (
           <View
             key={index}
@@ -62,5 +65,6 @@ export function ShotsCard({ timeLapse, children }: ShotsCardProps): ReactElement
 const styles = StyleSheet.create({
   ticks: { height: 18, flexDirection: 'row', alignItems: 'center', gap: 2 },
   tick: { flex: 1, height: '100%', borderRadius: 3 },
-  missedTick: { height: 10 },
+  flatTicks: { height: 8, gap: 3 },
+  missedTick: { height: '55%' },
 });

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { isTimeLapseActive, type TimeLapse } from '../../domain/records/timeLapse';
+import { hasOnlyFailures, isTimeLapseActive, type TimeLapse } from '../../domain/records/timeLapse';
 import { Badge } from '../../ui/Badge';
 import { CalibrationBadge } from '../CalibrationBadge';
 import { TimeLapseStateBadge } from './TimeLapseStateBadge';
@@ -21,6 +21,9 @@ export function TimeLapseBadges({
       <TimeLapseStateBadge timeLapse={timeLapse} />
       {hasEnded && readyCount > 0 && <CalibrationBadge isCalibrated={isCalibrated} />}
       {hasEnded && processingCount > 0 && <Badge label={`${processingCount} to merge`} />}
+      {hasOnlyFailures(timeLapse) && timeLapse.missed > 0 && (
+        <Badge label={`${timeLapse.missed} missed`} tone="danger" icon={TriangleAlert} />
+      )}
       {failedCount > 0 && <Badge label={`${failedCount} failed`} tone="danger" icon={TriangleAlert} />}
     </>
   );

@@ -36,6 +36,11 @@ export function isTimeLapseActive({ state }: TimeLapse): boolean {
   return state === 'scheduled' || state === 'running';
 }
 
+/** True if shots were due and none succeeded. The user must see this, although there is no session. */
+export function hasOnlyFailures({ completed, missed, error }: TimeLapse): boolean {
+  return completed === 0 && (missed > 0 || error !== null);
+}
+
 /** Returns a running time-lapse that has taken no shot, with the given fields. */
 export function createTimeLapse(
   fields: Pick<TimeLapse, 'id' | 'name' | 'createdAt' | 'count' | 'intervalSec'> & Partial<TimeLapse>,

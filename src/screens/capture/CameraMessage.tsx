@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Aperture from 'lucide-react-native/icons/aperture';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
 import { useRuntime } from '../../components/RuntimeContext';
+import { useOpenTimeLapseRun } from '../../components/time-lapse/useOpenTimeLapseRun';
 import type { CameraPermission } from '../../services/camera';
 import { Button } from '../../ui/Button';
 import { LoadingView } from '../../ui/LoadingView';
@@ -18,7 +18,7 @@ interface CameraMessageProps {
 /** Says why there is no viewfinder, and offers the next step. */
 export function CameraMessage({ permission, runningTimeLapseId }: CameraMessageProps): ReactElement {
   const { capture, services } = useRuntime();
-  const navigation = useNavigation();
+  const openTimeLapseRun = useOpenTimeLapseRun();
 
   if (runningTimeLapseId !== null) {
     return (
@@ -28,10 +28,7 @@ export function CameraMessage({ permission, runningTimeLapseId }: CameraMessageP
         title="A time-lapse is running"
         message="It needs the camera until its last shot. Stop it to capture something else."
       >
-        <Button
-          label="Show time-lapse"
-          onPress={() => navigation.navigate('TimeLapseRun', { timeLapseId: runningTimeLapseId })}
-        />
+        <Button label="Show time-lapse" onPress={() => openTimeLapseRun(runningTimeLapseId)} />
       </MessageView>
     );
   }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../components/RuntimeContext';
 import { useActiveTimeLapse } from '../../components/time-lapse/useActiveTimeLapse';
+import { useOpenTimeLapseRun } from '../../components/time-lapse/useOpenTimeLapseRun';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../ui/tokens';
@@ -24,12 +25,13 @@ export function CaptureControls({
 }): ReactElement {
   const { capture } = useRuntime();
   const navigation = useNavigation();
+  const openTimeLapseRun = useOpenTimeLapseRun();
   const scheduledTimeLapse = useActiveTimeLapse();
   const isBusy = state.activity.phase !== 'idle';
   const isBlocked = isBusy || state.failure?.code === 'storageFull';
 
   function openTimeLapse(): void {
-    if (scheduledTimeLapse) navigation.navigate('TimeLapseRun', { timeLapseId: scheduledTimeLapse.id });
+    if (scheduledTimeLapse) openTimeLapseRun(scheduledTimeLapse.id);
     else navigation.navigate('TimeLapseSetup');
   }
 

@@ -37,13 +37,10 @@ function useCameraStatus(): void {
   const { capture, services } = useRuntime();
   useEffect(() => {
     capture.clearFailure();
+    capture.clearProposal();
     void capture.refreshStatus();
-    const unsubscribe = services.appLifecycle.addListener((isActive) => {
+    return services.appLifecycle.addListener((isActive) => {
       if (isActive) void capture.refreshStatus();
     });
-    return () => {
-      unsubscribe();
-      capture.clearProposal();
-    };
   }, [capture, services]);
 }

@@ -31,8 +31,13 @@ export function CaptureView({ state, configuration }: CaptureViewProps): ReactEl
   return (
     <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
       {!isLandscape && header}
-      <Viewfinder state={state} lens={configuration.lens.lens} onRetry={actions.retry} />
-      <View style={[isLandscape && styles.sidePanel, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+      <Viewfinder state={state} lens={configuration.lens} onRetry={actions.retry} />
+      <View
+        style={[
+          isLandscape ? styles.sidePanel : styles.bottomPanel,
+          { paddingBottom: Math.max(bottom, spacing.md) },
+        ]}
+      >
         {isLandscape && header}
         <BracketPanel state={state} lens={configuration.lens} onEdit={() => setIsEditing(true)} />
         <CaptureControls state={state} actions={actions} />
@@ -51,5 +56,6 @@ export function CaptureView({ state, configuration }: CaptureViewProps): ReactEl
 const styles = StyleSheet.create({
   container: { flex: 1 },
   landscapeContainer: { flexDirection: 'row' },
+  bottomPanel: { flexGrow: 1, justifyContent: 'space-between' },
   sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'space-between' },
 });

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../components/RuntimeContext';
-import { LENS_LABELS, type Lens } from '../../domain/lens';
+import { LENS_LABELS, type LensCapabilities } from '../../domain/lens';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
@@ -15,21 +15,29 @@ const COUNTDOWN_SIZE = 128;
 
 interface ViewfinderProps {
   state: CaptureState;
-  lens: Lens;
+  lens: LensCapabilities;
   onRetry: () => void;
 }
 
-export function Viewfinder({ state, lens, onRetry }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  state,
+  lens: { lens, sensorWidth, sensorHeight },
+  onRetry,
+}: ViewfinderProps): ReactElement {
   const { capture, services, sharedCamera } = useRuntime();
   const { CameraView } = services.camera;
   const { activity, lenses } = state;
   const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const isLandscape = useIsLandscape();
   useEffect(() => sharedCamera.keepOpen(lens), [sharedCamera, lens]);
   useEffect(() => services.keepAwake.acquire(), [services]);
 
+  const orientationStyle = isLandscape
+    ? { flex: 1, paddingBottom: Math.max(bottom, spacing.sm) }
+    : { height: (width * sensorWidth) / sensorHeight, flexShrink: 1 };
   return (
-    <View style={[styles.viewfinder, isLandscape && { paddingBottom: Math.max(bottom, spacing.sm) }]}>
+    <View style={[styles.viewfinder, orientationStyle]}>
       <CameraView style={StyleSheet.absoluteFill} />
       <ViewfinderNotice state={state} onRetry={onRetry} />
       {activity.phase === 'countdown' && (
@@ -54,7 +62,6 @@ export function Viewfinder({ state, lens, onRetry }: ViewfinderProps): ReactElem
 
 const styles = StyleSheet.create({
   viewfinder: {
-    flex: 1,
     padding: spacing.md,
     paddingBottom: spacing.sm,
     alignItems: 'center',

@@ -28,7 +28,7 @@ export function ViewfinderNotice({
   if (failure) {
     const action =
       failure.code === 'storageFull'
-        ? { label: 'Check again', onPress: () => void capture.refreshStatus() }
+        ? { label: 'Retry', onPress: () => void capture.refreshStatus() }
         : { label: 'Retry', onPress: onRetry };
     return <WideBanner tone="danger" message={describeFailure(failure, services.locale)} action={action} />;
   }

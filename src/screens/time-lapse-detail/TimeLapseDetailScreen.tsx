@@ -39,7 +39,7 @@ export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLa
             <Text color="secondaryText" isCentered style={styles.emptyText}>
               {isTimeLapseActive(timeLapse)
                 ? 'Each shot appears here as a session.'
-                : 'This time-lapse has no sessions. Deleted ones are in Recently deleted.'}
+                : 'This time-lapse has no sessions.'}
             </Text>
           }
         />

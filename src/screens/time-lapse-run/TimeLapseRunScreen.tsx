@@ -45,8 +45,12 @@ export function TimeLapseRunScreen({ route }: ScreenProps<'TimeLapseRun'>): Reac
       <View style={styles.columns}>
         {isLandscape && <View style={styles.ringColumn}>{ring}</View>}
         <View style={layout.fill}>
+          {isActive && (
+            <View style={styles.banner}>
+              <KeepOpenBanner />
+            </View>
+          )}
           <ScrollView contentContainerStyle={styles.content}>
-            {isActive && <KeepOpenBanner />}
             {!isLandscape && ring}
             <ShotsCard timeLapse={timeLapse}>
               {availableBytes !== null && (
@@ -72,5 +76,6 @@ export function TimeLapseRunScreen({ route }: ScreenProps<'TimeLapseRun'>): Reac
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   ringColumn: { width: '40%', paddingBottom: spacing.xxl },
+  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.lg },
 });

@@ -28,7 +28,7 @@ export function ScheduleFields({
 }: ScheduleFieldsProps): ReactElement {
   const intervalHint =
     shortestIntervalSec === null
-      ? 'Up to 24 hours'
+      ? 'Metering the scene sets the shortest interval'
       : `Shortest usable interval: ${formatDuration(shortestIntervalSec)}`;
   return (
     <Card>

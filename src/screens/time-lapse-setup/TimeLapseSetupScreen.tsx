@@ -7,11 +7,11 @@ import { useRuntime } from '../../components/RuntimeContext';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { KeepOpenBanner } from '../../components/time-lapse/KeepOpenBanner';
 import { useCurrentTime } from '../../components/time-lapse/useCurrentTime';
+import { useOpenTimeLapseRun } from '../../components/time-lapse/useOpenTimeLapseRun';
 import { createTimestamp } from '../../domain/dateTime';
 import { toAppError } from '../../domain/errors/AppError';
 import { validateTimeLapseForm, type TimeLapseForm } from '../../domain/timeLapseForm';
 import { getShortestIntervalSec } from '../../domain/timeLapseSchedule';
-import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
@@ -26,20 +26,17 @@ import { useTimeLapseBracket } from './useTimeLapseBracket';
 
 const INITIAL_FORM: TimeLapseForm = { count: '12', hours: '0', minutes: '5', seconds: '0', startMs: null };
 
-export function TimeLapseSetupScreen({ navigation }: ScreenProps<'TimeLapseSetup'>): ReactElement {
+export function TimeLapseSetupScreen(): ReactElement {
   const { services, timeLapseRunner } = useRuntime();
   const { configuration, bracket, failure, meterScene } = useTimeLapseBracket();
   const [form, setForm] = useState(INITIAL_FORM);
   const [keepOriginals, setKeepOriginals] = useState(true);
   const [wasStartRefused, setWasStartRefused] = useState(false);
   const nowMs = useCurrentTime(1000);
+  const openTimeLapseRun = useOpenTimeLapseRun();
   const start = useMutation({
     mutationFn: (request: TimeLapseRequest) => timeLapseRunner.startTimeLapse(request),
-    onSuccess: (timeLapseId) =>
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Sessions' }, { name: 'TimeLapseRun', params: { timeLapseId } }],
-      }),
+    onSuccess: openTimeLapseRun,
   });
 
   const shortestIntervalSec = bracket && getShortestIntervalSec(bracket.exposuresSec);
@@ -94,13 +91,6 @@ export function TimeLapseSetupScreen({ navigation }: ScreenProps<'TimeLapseSetup
             shortestIntervalSec={shortestIntervalSec}
             onChange={changeForm}
           />
-          <SetupSummary
-            schedule={schedule}
-            startMs={form.startMs ?? nowMs}
-            configuration={configuration}
-            bracket={bracket}
-            keepOriginals={keepOriginals}
-          />
           <ListGroup>
             <StartTimeField
               startMs={form.startMs}
@@ -115,6 +105,13 @@ export function TimeLapseSetupScreen({ navigation }: ScreenProps<'TimeLapseSetup
               onChange={setKeepOriginals}
             />
           </ListGroup>
+          <SetupSummary
+            schedule={schedule}
+            startMs={form.startMs ?? nowMs}
+            configuration={configuration}
+            bracket={bracket}
+            keepOriginals={keepOriginals}
+          />
         </Column>
       </ScreenScrollView>
     </Screen>

@@ -86,8 +86,9 @@ export class CaptureController {
     }));
   }
 
-  /** Forgets the latest metering. An edited bracket stays. */
+  /** Forgets the latest metering. An edited bracket stays, and so does the one being captured. */
   clearProposal(): void {
+    if (this.abortController) return;
     this.state.setState(({ bracket }) => ({
       bracket: bracket?.isEdited ? { ...bracket, scene: null } : null,
     }));

@@ -66,7 +66,8 @@ export class TimeLapseRunner {
     if (findActiveTimeLapse(store)?.id === id) {
       store.updateRecord('timeLapses', id, { state: 'stopped', error: null });
     }
-    await services.notifications.cancelReminder(id);
+    // A reminder that the system fails to cancel must not prevent the stop or a deletion that follows it.
+    await services.notifications.cancelReminder(id).catch(() => undefined);
   }
 
   /** Ends the run but leaves the time-lapse active, so that the next launch resumes it. */

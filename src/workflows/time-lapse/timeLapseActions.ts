@@ -17,11 +17,14 @@ export function renameTimeLapse(store: RecordStore, id: string, name: string): v
   });
 }
 
-/** Stops a time-lapse and moves its sessions to Recently deleted. The record stays, for those that are restored. */
+/** Stops a time-lapse and moves its sessions to Recently deleted. Its record stays if there are any to restore. */
 export async function deleteTimeLapse(
   { store, timeLapseRunner }: { store: RecordStore; timeLapseRunner: TimeLapseRunner },
   id: string,
 ): Promise<void> {
   await timeLapseRunner.stopTimeLapse(id);
   deleteSessions(store, store.listIndexedIds('sessionsByList', id));
+  if (!store.listRecords('sessions').some(({ timeLapseId }) => timeLapseId === id)) {
+    store.deleteRecord('timeLapses', id);
+  }
 }
