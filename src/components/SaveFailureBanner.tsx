@@ -8,6 +8,8 @@ import { Banner } from '../ui/Banner';
 import { colors, spacing } from '../ui/tokens';
 import { useRuntime } from './RuntimeContext';
 
+const UNSAVED_TEXT = 'Your latest changes are not saved yet.';
+
 /** Shown below every screen while changes cannot be saved. */
 export function SaveFailureBanner(): ReactElement | null {
   const { store, services } = useRuntime();
@@ -18,7 +20,11 @@ export function SaveFailureBanner(): ReactElement | null {
     <View style={[styles.container, { paddingBottom: Math.max(bottom, spacing.lg) }]}>
       <Banner
         tone="danger"
-        message={`Your latest changes are not saved yet. ${describeFailure(failure, services.locale)}`}
+        message={
+          failure.code === 'storageFull'
+            ? `${UNSAVED_TEXT} ${describeFailure(failure, services.locale)}`
+            : UNSAVED_TEXT
+        }
         action={{ label: 'Save again', onPress: () => store.saveInBackground() }}
       />
     </View>

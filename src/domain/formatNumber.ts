@@ -2,6 +2,11 @@ import type { Locale } from './locale';
 
 const LUMINANCE_SIGNIFICANT_DIGITS = 3;
 const MAX_FRACTION_DIGITS = 6;
+/** Cameras label the exact times 1/16, 1/32, 1/64... with these denominators. */
+const NOMINAL_SHUTTER_DENOMINATORS = [
+  15, 30, 60, 125, 250, 500, 1000, 2000, 4000, 8000, 16000, 32000, 64000, 128000,
+];
+const NOMINAL_SHUTTER_TOLERANCE = 0.07;
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
 
 /** Formats with exactly `fractionDigitCount` decimals and the locale's separators. */
@@ -54,6 +59,10 @@ export function formatBytes(byteCount: number, locale: Locale): string {
 /** Formats a shutter time as photographers write it: "1/125", "1/2", "0.7″", "2″". */
 export function formatShutter(exposureSec: number, locale: Locale): string {
   const denominator = 1 / exposureSec;
+  const nominalDenominator = NOMINAL_SHUTTER_DENOMINATORS.find(
+    (nominal) => Math.abs(denominator / nominal - 1) < NOMINAL_SHUTTER_TOLERANCE,
+  );
+  if (nominalDenominator !== undefined) return `1/${nominalDenominator}`;
   const isUnitFraction =
     denominator >= 4 || (denominator > 1.5 && Math.abs(denominator - Math.round(denominator)) < 0.1);
   if (isUnitFraction) return `1/${Math.round(Number(denominator.toPrecision(3)))}`;

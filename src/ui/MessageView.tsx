@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
@@ -6,7 +6,8 @@ import { Text } from './Text';
 import { radii, spacing, tones, type Tone } from './tokens';
 
 interface MessageViewProps {
-  icon: IconComponent;
+  /** An icon, or an illustration in its place. */
+  icon: IconComponent | ReactElement;
   title: string;
   message: string;
   tone?: Tone;
@@ -25,9 +26,13 @@ export function MessageView({
   const { foreground, background } = tones[tone];
   return (
     <ScrollView contentContainerStyle={styles.container} alwaysBounceVertical={false}>
-      <View style={[styles.iconCircle, { backgroundColor: background }]}>
-        <Icon icon={icon} size={30} color={foreground} />
-      </View>
+      {isValidElement(icon) ? (
+        icon
+      ) : (
+        <View style={[styles.iconCircle, { backgroundColor: background }]}>
+          <Icon icon={icon} size={30} color={foreground} />
+        </View>
+      )}
       <Text variant="title" role="heading" isCentered>
         {title}
       </Text>

@@ -21,7 +21,9 @@ export function MetadataSection({ session }: { session: Session }): ReactElement
         {session.deviceModel !== null && <ListRow label="Camera" value={session.deviceModel} />}
         {session.width > 0 && <ListRow label="Size" value={`${session.width} × ${session.height} px`} />}
         {session.view && <ListRow label="Field of view" value={describeView(session.view)} />}
-        {calibration && <ListRow label="Calibration" value={describeCalibration(calibration, locale)} />}
+        {calibration && (
+          <ListRow label="Calibration" description={describeCalibration(calibration, locale)} />
+        )}
         <ListRow label="Storage" value={formatBytes(session.sizeBytes, locale)} />
       </ListGroup>
     </Section>

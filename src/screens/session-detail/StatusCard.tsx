@@ -28,7 +28,7 @@ function SummaryCard({ session }: { session: ReadySession }): ReactElement {
   const locale = useLocale();
   const calibration = useCalibration(session);
   const factorK = calibration?.factorK ?? 1;
-  const { min, mean, max, clippedFraction } = session.summary;
+  const { percentile1, mean, max, clippedFraction } = session.summary;
   return (
     <Card>
       <Row isSpread isWrapping>
@@ -41,7 +41,7 @@ function SummaryCard({ session }: { session: ReadySession }): ReactElement {
         </Row>
       </Row>
       <Row isSpread isWrapping>
-        <Stat label="Min" value={formatLuminance(min * factorK, locale)} />
+        <Stat label="1st percentile" value={formatLuminance(percentile1 * factorK, locale)} />
         <Stat label="Mean" value={formatLuminance(mean * factorK, locale, clippedFraction > 0)} />
         <Stat label="Max" value={formatLuminance(max * factorK, locale, clippedFraction > 0)} />
       </Row>
