@@ -1,6 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 
+import { ImportButton } from '../../components/import/ImportButton';
 import { NoMatchView } from '../../components/sessions/NoMatchView';
 import { SearchField } from '../../components/sessions/SearchField';
 import type { ScreenProps } from '../../navigation/routes';
@@ -36,6 +37,7 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
           </SessionsHeader>
         ) : (
           <SessionsHeader title="Sessions">
+            <ImportButton />
             <IconButton
               icon={Settings}
               background="surface"
