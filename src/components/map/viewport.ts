@@ -94,7 +94,8 @@ export function getInitialViewport(layout: MapLayout, shouldFill: boolean): View
   const minScale = getMinScale(layout);
   const fillScale = layout.visibleSize.width / layout.imageSize.width;
   const scale = shouldFill && fillScale <= minScale * MAX_FILL_RATIO ? fillScale : minScale;
-  return clampViewport({ x: 0, y: 0, scale }, layout);
+  const y = (layout.visibleSize.height - layout.imageSize.height * scale) / 2;
+  return clampViewport({ x: 0, y, scale }, layout);
 }
 
 /** Zooms in on `focus`, or out to the whole image if the map is zoomed in. */

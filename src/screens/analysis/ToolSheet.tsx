@@ -8,7 +8,7 @@ import { colors, radii, spacing } from '../../ui/tokens';
 import { TOOL_BAR_HEIGHT } from './ToolBar';
 
 const HANDLE_HEIGHT = 20;
-const PANEL_HEIGHT = 360;
+const PANEL_HEIGHT = 348;
 const SIDE_PANEL_WIDTH = 360;
 const POSITION_LABELS = ['Collapsed', 'Half open', 'Fully open'];
 
@@ -19,7 +19,7 @@ export const OPEN_INDEX = 1;
 export function getSheetHeights(containerHeight: number, bottomInset: number): number[] {
   return [
     HANDLE_HEIGHT + TOOL_BAR_HEIGHT + Math.max(bottomInset, spacing.sm),
-    Math.min(PANEL_HEIGHT + bottomInset, Math.round(containerHeight * 0.48)),
+    Math.min(PANEL_HEIGHT + bottomInset, Math.round(containerHeight * 0.49)),
     Math.round(containerHeight * 0.75),
   ];
 }
@@ -52,6 +52,7 @@ export function ToolSheet({
   }
 
   return (
+<>
     <BottomSheet
       index={index}
       snapPoints={heights}
@@ -84,14 +85,16 @@ export function ToolSheet({
         {children}
       </BottomSheetScrollView>
     </BottomSheet>
+<View style={[styles.homeIndicatorCover, { height: bottom }]} />
+</>
   );
 }
 
 /** Replaces the sheet in landscape. */
 export function SidePanel({ toolBar, contentKey, children }: PanelProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, right } = useSafeAreaInsets();
   return (
-    <View style={styles.sidePanel}>
+    <View style={[styles.sidePanel, { width: SIDE_PANEL_WIDTH + right, marginRight: -right, paddingRight: right }]}>
       {toolBar}
       <ScrollView
         key={contentKey}
@@ -107,11 +110,11 @@ const styles = StyleSheet.create({
   sheet: { backgroundColor: colors.surface, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 36, height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
+  homeIndicatorCover: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.surface, pointerEvents: 'none' },
   hidden: { opacity: 0 },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   sidePanel: {
-    width: SIDE_PANEL_WIDTH,
-    maxWidth: '55%',
+    maxWidth: '60%',
     paddingTop: spacing.md,
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.xl,

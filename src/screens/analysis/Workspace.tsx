@@ -84,5 +84,5 @@ export function Workspace({ session, histogram }: WorkspaceProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  workspace: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  workspace: { flex: 1, flexDirection: 'row' },
 });

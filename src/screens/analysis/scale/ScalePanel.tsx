@@ -87,6 +87,6 @@ export function ScalePanel({ view, histogram, isCompact, onEditRange }: ScalePan
 
 const styles = StyleSheet.create({
   panel: { paddingTop: spacing.xs },
-  footer: { minHeight: MIN_TOUCH_SIZE },
+  footer: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
   reset: { marginRight: -spacing.sm },
 });
