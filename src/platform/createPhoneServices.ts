@@ -44,6 +44,6 @@ export function createPhoneServices(): Services {
     notifications: phoneNotifications,
     sharing: createPhoneSharing(root),
     watchConnection: createWatchConnection(),
-    zipArchiver: createPhoneZipArchiver(fileSystem, root.resolvePath),
+    zipArchiver: createPhoneZipArchiver(fileSystem, root),
   };
 }

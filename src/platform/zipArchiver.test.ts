@@ -22,7 +22,10 @@ jest.mock('react-native-zip-archive', () => ({
 
 function createArchiver() {
   const { fileSystem, resolvePath } = createTestServices();
-  return { fileSystem, archiver: createPhoneZipArchiver(fileSystem, resolvePath) };
+  return {
+    fileSystem,
+    archiver: createPhoneZipArchiver(fileSystem, { resolvePath, resolveUri: fileSystem.getUri }),
+  };
 }
 
 /** Makes the library write its output file, then run `finish`. */

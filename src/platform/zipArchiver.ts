@@ -1,3 +1,4 @@
+import { Directory, File } from 'expo-file-system';
 import {
   BEST_SPEED,
   cancel,
@@ -14,7 +15,8 @@ import type { FileSystem, StoragePath } from '../services/fileSystem';
 import type { TaskOptions } from '../services/task';
 import type { ZipArchiver } from '../services/zipArchiver';
 import { createSerialQueue } from './serialQueue';
-import { toWriteError } from './storageErrors';
+import { runWrite, toWriteError } from './storageErrors';
+import type { StorageRoot } from './storageRoot';
 
 /** The library's own `signal` option rejects while native code is still writing, so it is not used. */
 async function runNativeTask(
@@ -41,10 +43,22 @@ async function runNativeTask(
   throwIfAborted(signal);
 }
 
-export function createPhoneZipArchiver(
-  fileSystem: FileSystem,
-  resolvePath: (path: StoragePath) => string,
-): ZipArchiver {
+/** Some Windows tools separate directories with backslashes, which the library on iOS keeps in the file name. */
+async function expandBackslashNames(directoryPath: StoragePath, { resolveUri }: StorageRoot): Promise<void> {
+  const entries = new Directory(resolveUri(directoryPath)).list();
+  for (const entry of entries.filter(({ name }) => name.includes('\\'))) {
+    if (entry instanceof File) {
+      const destination = new File(resolveUri(`${directoryPath}/${entry.name.replaceAll('\\', '/')}`));
+      destination.parentDirectory.create({ intermediates: true, idempotent: true });
+      await entry.move(destination);
+    } else {
+      entry.delete();
+    }
+  }
+}
+
+export function createPhoneZipArchiver(fileSystem: FileSystem, root: StorageRoot): ZipArchiver {
+  const { resolvePath } = root;
   // The library has one cancellation flag and one progress event for all operations.
   const enqueue = createSerialQueue();
 
@@ -85,7 +99,9 @@ export function createPhoneZipArchiver(
       runWithTemporaryPath(outputDirectory, async (temporaryDirectory) => {
         const startUnzip = (): Promise<string> =>
           unzip(resolvePath(archivePath), resolvePath(temporaryDirectory));
+        await fileSystem.createDirectory(temporaryDirectory);
         await runNativeTask(startUnzip, 'archiveCorrupt', options);
+        await runWrite(() => expandBackslashNames(temporaryDirectory, root));
         await fileSystem.createDirectory(outputDirectory);
         for (const { name } of await fileSystem.listDirectory(temporaryDirectory)) {
           await fileSystem.move(`${temporaryDirectory}/${name}`, `${outputDirectory}/${name}`);

@@ -40,9 +40,10 @@ export function createNodeZipArchiver(resolvePath: PathResolver): ZipArchiver {
 
     extractArchive: (archivePath, outputDirectory, { onProgress, signal } = {}) =>
       runFileOperation('writeFailed', async () => {
-        const files = Object.entries(
-          await readArchive(resolvePath(archivePath), ({ name }) => !name.endsWith('/')),
-        );
+        // Some Windows tools separate directories with backslashes.
+        const files = Object.entries(await readArchive(resolvePath(archivePath)))
+          .map(([name, bytes]) => [name.replaceAll('\\', '/'), bytes] as const)
+          .filter(([name]) => !name.endsWith('/'));
         if (files.some(([name]) => name.split('/').includes('..'))) {
           throw new AppError('archiveUnsafeEntry', `"${archivePath}" has an entry outside its root`);
         }
