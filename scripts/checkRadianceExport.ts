@@ -1,7 +1,7 @@
 /** Exports a session as Radiance files and checks that pfstools reads the app's luminance from them. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -21,11 +21,8 @@ const MAX_MEAN_ERROR = 0.005;
 const RADIANCE_WEIGHTS = [0.265, 0.67, 0.065];
 
 /** Returns a function that gives a pixel's luminance in cd/m². `--radiance` applies the factor 179. */
-function readWithPfstools(radianceFile: Buffer, { width, height }: Size): (point: Point) => number {
-  const stream = execFileSync('pfsinrgbe', ['--radiance', '--quiet', '-'], {
-    input: radianceFile,
-    maxBuffer: Infinity,
-  });
+function readWithPfstools(radiancePath: string, { width, height }: Size): (point: Point) => number {
+  const stream = execFileSync('pfsinrgbe', ['--radiance', '--quiet', radiancePath], { maxBuffer: Infinity });
   const pfm = execFileSync('pfsoutpfm', ['-'], { input: stream, maxBuffer: Infinity });
   assert.match(pfm.toString('latin1', 0, 32), new RegExp(`^PF\\s${width} ${height}\\s-1`));
   // A PFM file ends with little-endian RGB floats, bottom row first.
@@ -47,7 +44,7 @@ function listGridPoints({ width, height }: Size): Point[] {
   return points;
 }
 
-async function checkExports(context: WorkflowContext): Promise<void> {
+async function checkExports(context: WorkflowContext, radiancePath: string): Promise<void> {
   await context.services.fileSystem.createDirectory('temporary');
   const session = await addAnalyzedSession(context);
   const points = listGridPoints(session);
@@ -58,7 +55,8 @@ async function checkExports(context: WorkflowContext): Promise<void> {
 
   for (const kind of ['uncalibratedHdr', 'calibratedHdr'] as const) {
     const factorK = kind === 'calibratedHdr' ? getFactorK(context.store, session) : 1;
-    const getLuminance = readWithPfstools((await exportFile(context, [session], [kind])).bytes, session);
+    writeFileSync(radiancePath, (await exportFile(context, [session], [kind])).bytes);
+    const getLuminance = readWithPfstools(radiancePath, session);
     const errors = points.map((point, index) =>
       Math.abs(getLuminance(point) / (factorK * readouts[index]!.mean) - 1),
     );
@@ -73,7 +71,9 @@ async function checkExports(context: WorkflowContext): Promise<void> {
 async function main(): Promise<void> {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'check-radiance-'));
   try {
-    await seedStorage(createFakeServices(dataDirectory), checkExports);
+    await seedStorage(createFakeServices(dataDirectory), (context) =>
+      checkExports(context, join(dataDirectory, 'export.hdr')),
+    );
   } finally {
     rmSync(dataDirectory, { recursive: true });
   }
