@@ -127,7 +127,7 @@ describe('Stop', () => {
 
   it('ends a running time-lapse', async () => {
     const { watch, waitForState, waitUntilIdle } = await startPhone();
-    const { id } = await startTimeLapse();
+    const id = await startTimeLapse();
     await waitForState(({ progress }) => progress?.completedCount === 1);
     watch.sendRequest('stop');
     await waitUntilIdle();
