@@ -1,5 +1,5 @@
 import { formatDate } from './dateTime';
-import { formatNumber, formatPercent, formatSignificant } from './formatNumber';
+import { formatFactorK, formatNumber, formatPercent } from './formatNumber';
 import type { View } from './geometry';
 import { LENS_LABELS } from './lens';
 import type { Locale } from './locale';
@@ -43,7 +43,7 @@ export function describeCalibration(
   const origin = profile
     ? `“${profile.name}”, ${formatDate(profile.createdAt)}`
     : `meter, ${formatDate(createdAt)}`;
-  return `k = ${formatSignificant(factorK, locale, 4)}, ${origin}`;
+  return `k = ${formatFactorK(factorK, locale)}, ${origin}`;
 }
 
 /** Puts a merge report into the user's words. */

@@ -49,6 +49,10 @@ export function formatPercent(fraction: number, locale: Locale): string {
   return `${formatNumber(fraction * 100, locale, 1)}%`;
 }
 
+export function formatFactorK(factorK: number, locale: Locale): string {
+  return formatSignificant(factorK, locale, 4);
+}
+
 /** Formats a size in decimal units, as phones do: "1.4 GB", "41 GB". */
 export function formatBytes(byteCount: number, locale: Locale): string {
   const unitIndex = Math.min(Math.floor(Math.log10(Math.max(byteCount, 1)) / 3), BYTE_UNITS.length - 1);

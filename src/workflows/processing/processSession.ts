@@ -6,6 +6,7 @@ import type { Session } from '../../domain/records/session';
 import type { TaskOptions } from '../../services/task';
 import { getMapSettings } from '../../store/queries';
 import type { WorkflowContext } from '../context';
+import { createSubtask } from '../createSubtask';
 import { writeRecoveryFile } from '../sessions/sessionFiles';
 import {
   COVERAGE_FILE,
@@ -30,23 +31,21 @@ const MERGE_PROGRESS_SHARE = 0.8;
 export async function processSession(
   context: WorkflowContext,
   session: Session,
-  { onProgress, signal }: TaskOptions,
+  options: TaskOptions,
 ): Promise<void> {
   const { store, services } = context;
   const mergedSession =
     session.hdrPath === null
-      ? await mergeFrames(context, session, {
-          signal,
-          onProgress: (fraction) => onProgress?.(fraction * MERGE_PROGRESS_SHARE),
-        })
+      ? await mergeFrames(context, session, createSubtask(options, 0, MERGE_PROGRESS_SHARE))
       : { ...session, hdrPath: session.hdrPath };
-  const summary = await renderPreviews(context, mergedSession, {
-    signal,
-    onProgress: (fraction) => onProgress?.(MERGE_PROGRESS_SHARE + fraction * (1 - MERGE_PROGRESS_SHARE)),
-  });
-  throwIfAborted(signal);
+  const summary = await renderPreviews(
+    context,
+    mergedSession,
+    createSubtask(options, MERGE_PROGRESS_SHARE, 1),
+  );
+  throwIfAborted(options.signal);
 
-  await writeRecoveryFile(context, mergedSession);
+  await writeRecoveryFile(context, store.getRecord('sessions', session.id) ?? mergedSession);
   if (!session.keepOriginals) {
     await services.fileSystem.remove(getSessionPath(session.id, FRAMES_DIRECTORY));
   }

@@ -1,6 +1,7 @@
 import { createTimestamp } from '../../domain/dateTime';
 import { isProcessable, type Frame } from '../../domain/records/session';
 import type { RecordStore } from '../../store/RecordStore';
+import { calibrateNewCapture } from '../calibration/profileActions';
 import type { WorkflowContext } from '../context';
 import { getSessionDirectory } from '../storagePaths';
 import { writeRecoveryFile } from './sessionFiles';
@@ -16,7 +17,10 @@ export async function submitBracket(
   if (!session) return;
   await writeRecoveryFile(context, { ...session, frames });
   const sizeBytes = await services.fileSystem.getSizeBytes(getSessionDirectory(sessionId));
-  store.updateRecord('sessions', sessionId, { frames, sizeBytes, state: 'processing' });
+  store.runTransaction(() => {
+    store.updateRecord('sessions', sessionId, { frames, sizeBytes, state: 'processing' });
+    calibrateNewCapture(store, session);
+  });
 }
 
 /** Queues a failed session again, unless its capture did not finish. */
