@@ -1,18 +1,15 @@
-import { Accelerometer } from 'expo-sensors';
-import { Platform } from 'react-native';
-
 import { measureDeviceRotation } from './cameraRotation';
+import { addSensorListener } from './sensors';
 
-jest.mock('expo-sensors', () => ({ Accelerometer: { addListener: jest.fn() } }));
-jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('./sensors', () => ({ addSensorListener: jest.fn() }));
 
-function measureWithSample(os, sample, remove = jest.fn()) {
-  Platform.OS = os;
-  jest.mocked(Accelerometer.addListener).mockImplementation((listener) => {
+/** `sample` is in g. */
+function measureWithSample(sample, remove = jest.fn()) {
+  jest.mocked(addSensorListener).mockImplementation((_name, listener) => {
     if (sample) {
-      queueMicrotask(() => listener(sample));
+      queueMicrotask(() => listener({ x: sample.x * 9.81, y: sample.y * 9.81, z: 0 }));
     }
-    return { remove };
+    return remove;
   });
   return measureDeviceRotation();
 }
@@ -23,29 +20,25 @@ describe('measureDeviceRotation', () => {
     ['right', { x: 1, y: 0 }, 90],
     ['top', { x: 0, y: 1 }, 180],
     ['left', { x: -1, y: 0 }, 270],
-  ])('measures an iPhone with its %s edge down', async (_edge, sample, expectedDeg) => {
-    expect(await measureWithSample('ios', sample)).toBe(expectedDeg);
-  });
-
-  it("reverses Android's sign", async () => {
-    expect(await measureWithSample('android', { x: 0, y: 1 })).toBe(0);
+  ])('measures a phone with its %s edge down', async (_edge, sample, expectedDeg) => {
+    expect(await measureWithSample(sample)).toBe(expectedDeg);
   });
 
   it('is ambiguous when the phone points at the floor', async () => {
-    expect(await measureWithSample('ios', { x: 0.1, y: 0 })).toBeNull();
+    expect(await measureWithSample({ x: 0.1, y: 0 })).toBeNull();
   });
 
   it('is ambiguous when the phone is diagonal', async () => {
-    expect(await measureWithSample('ios', { x: 0.7, y: -0.7 })).toBeNull();
+    expect(await measureWithSample({ x: 0.7, y: -0.7 })).toBeNull();
   });
 
-  it('is ambiguous when the accelerometer does not answer', async () => {
-    expect(await measureWithSample('ios', null)).toBeNull();
+  it('is ambiguous when the sensor does not answer', async () => {
+    expect(await measureWithSample(null)).toBeNull();
   });
 
-  it('stops the accelerometer after one sample', async () => {
+  it('stops the sensor after one sample', async () => {
     const remove = jest.fn();
-    await measureWithSample('ios', { x: 0, y: -1 }, remove);
+    await measureWithSample({ x: 0, y: -1 }, remove);
     expect(remove).toHaveBeenCalledTimes(1);
   });
 });

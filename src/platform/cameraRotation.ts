@@ -1,7 +1,5 @@
-import { Accelerometer } from 'expo-sensors';
-import { Platform } from 'react-native';
-
 import type { DeviceRotationDeg } from './cameraModule';
+import { addSensorListener } from './sensors';
 
 /** The direction of the ground in the screen's plane, in g: x to the right, y to the top. */
 interface Gravity {
@@ -14,7 +12,8 @@ const ROTATIONS_DEG = [0, 90, 180, 270] as const;
 const MIN_PLANAR_GRAVITY = 0.35;
 /** Less than 45°, so that a phone fixed diagonally keeps one rotation through a time-lapse. */
 const MAX_AXIS_DEVIATION_DEG = 35;
-const SAMPLE_TIMEOUT_MS = 300;
+const SAMPLE_TIMEOUT_MS = 600;
+const STANDARD_GRAVITY_M_PER_SEC2 = 9.81;
 
 function getRotationDeg({ x, y }: Gravity): DeviceRotationDeg | null {
   const magnitude = Math.hypot(x, y);
@@ -28,21 +27,21 @@ function getRotationDeg({ x, y }: Gravity): DeviceRotationDeg | null {
 }
 
 /**
- * Measures the rotation from gravity, since the interface stays in portrait on a tripod in landscape.
- * Resolves to null if it is ambiguous or the accelerometer does not answer.
+ * Measures the rotation from gravity, since rotation lock can hold the interface in portrait.
+ * Resolves to null if it is ambiguous or the sensor does not answer.
  */
 export function measureDeviceRotation(): Promise<DeviceRotationDeg | null> {
-  // iOS reports gravity; Android reports the force that opposes it.
-  const sign = Platform.OS === 'android' ? -1 : 1;
   return new Promise((resolve) => {
     const timer = setTimeout(() => finishMeasuring(null), SAMPLE_TIMEOUT_MS);
-    const subscription = Accelerometer.addListener(({ x, y }) =>
-      finishMeasuring(getRotationDeg({ x: sign * x, y: sign * y })),
+    const unsubscribe = addSensorListener('gravity', ({ x, y }) =>
+      finishMeasuring(
+        getRotationDeg({ x: x / STANDARD_GRAVITY_M_PER_SEC2, y: y / STANDARD_GRAVITY_M_PER_SEC2 }),
+      ),
     );
 
     function finishMeasuring(rotationDeg: DeviceRotationDeg | null): void {
       clearTimeout(timer);
-      subscription.remove();
+      unsubscribe();
       resolve(rotationDeg);
     }
   });
