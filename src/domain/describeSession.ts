@@ -11,7 +11,8 @@ import type { Session } from './records/session';
 const MIN_REPORTED_SHIFT_PX = 0.5;
 const MIN_REPORTED_ROTATION_DEG = 0.02;
 const MIN_REPORTED_GHOST_FRACTION = 0.005;
-const MIN_REPORTED_DARK_FRACTION = 0.001;
+/** Metering covers the scene down to its 1st percentile. */
+const MIN_REPORTED_DARK_FRACTION = 0.01;
 const MIN_REPORTED_EXPOSURE_ERROR = 0.1;
 
 export interface MergeFinding {

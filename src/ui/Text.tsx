@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorName, type TextVariant } from './tokens';
@@ -21,16 +21,26 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const font = typography[variant];
+  // Inter's tabular figures also widen the hyphen, which would split a word such as "time-lapse".
+  const hasHyphenatedWord = Children.toArray(props.children).some(
+    (child) => typeof child === 'string' && /[a-z]-[a-z]/i.test(child),
+  );
   return (
     <NativeText
       maxFontSizeMultiplier={Math.max(MAX_FONT_SIZE / font.fontSize, MIN_FONT_SIZE_MULTIPLIER)}
-      style={[styles.text, font, { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[
+        !hasHyphenatedWord && styles.tabular,
+        font,
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

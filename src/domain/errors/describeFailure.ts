@@ -42,7 +42,8 @@ const FAILURE_TEXTS: Record<ErrorCode, string> = {
     'The camera ignored the shutter times, so all frames are alike. Try another lens or format.',
 
   archiveCorrupt: '{file} is damaged or is not a ZIP archive. Ask for a new copy.',
-  archiveNotSession: '{file} holds no session. Choose a ZIP that this app exported.',
+  archiveNotSession:
+    '{file} holds no session. Export it as a Session ZIP, or unzip it and choose the HDR files or frames inside.',
   archiveUnsafeEntry: '{file} has files that point outside its session. Export it again.',
   archiveTooLarge: '{file} holds more data than a session can. Export it again.',
   archiveIncomplete: '{file} lacks some of its session’s files. Export it again.',

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useRuntime } from '../../components/RuntimeContext';
-import type { TimeLapse } from '../../domain/records/timeLapse';
+import { hasOnlyFailures, isTimeLapseActive, type TimeLapse } from '../../domain/records/timeLapse';
 import {
   groupByDay,
   matchesQuery,
@@ -56,6 +56,10 @@ function findSessionIds(store: RecordStore, query: string): string[] {
     .map((session) => session.id);
 }
 
-function isListed(store: RecordStore, { id, state }: TimeLapse): boolean {
-  return state === 'scheduled' || state === 'running' || store.hasIndexedRecords('sessionsByList', id);
+function isListed(store: RecordStore, timeLapse: TimeLapse): boolean {
+  return (
+    isTimeLapseActive(timeLapse) ||
+    hasOnlyFailures(timeLapse) ||
+    store.hasIndexedRecords('sessionsByList', timeLapse.id)
+  );
 }
