@@ -9,6 +9,8 @@ import { getEndTimeMs, getNextShotIndex, getShotTimeMs } from './timeLapseSchedu
 
 export type ShotStatus = 'completed' | 'missed' | 'pending';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const MISS_REASONS: Partial<Record<ErrorCode, string>> = {
   cameraTimeout: 'The camera did not respond in time.',
   cameraBusy: 'The camera was in use.',
@@ -44,7 +46,8 @@ export function describeSchedule(timeLapse: TimeLapse, locale: Locale): string {
   const sameDaySpan = startTime === endTime ? startTime : `${startTime}–${endTime}`;
   const span =
     formatDay(start) === formatDay(end) ? sameDaySpan : `${startTime} until ${formatDay(end)}, ${endTime}`;
-  return `${span} · every ${formatDuration(timeLapse.intervalSec)}`;
+  const interval = `every ${formatDuration(timeLapse.intervalSec)}`.replaceAll(' ', NO_BREAK_SPACE);
+  return `${span} · ${interval}`;
 }
 
 /** Says why the run stopped by itself or why shots were missed; null if neither happened. */

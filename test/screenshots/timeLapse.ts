@@ -114,3 +114,14 @@ test('stopped by full storage', async ({ app, page, saveScreenshot }) => {
   await page.getByRole('alert').waitFor();
   await saveScreenshot('time-lapse-storage-full');
 });
+
+test('setup with too little storage', async ({ app, page, saveScreenshot }) => {
+  await app.open();
+  await page.evaluate(() => {
+    window.preview.services.fileSystem.getAvailableBytes = async () => 4_000_000_000;
+  });
+  await openTimeLapseSetup(page);
+  await fillSchedule(page, { count: '999', minutes: '1' });
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await saveScreenshot('time-lapse-setup-storage-short');
+});

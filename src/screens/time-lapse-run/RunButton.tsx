@@ -42,7 +42,7 @@ export function RunButton({ timeLapse }: { timeLapse: TimeLapse }): ReactElement
         <Dialog
           title="Stop this time-lapse?"
           message="Completed shots are kept. A stopped time-lapse cannot be resumed."
-          dismissLabel="Continue"
+          dismissLabel="Keep going"
           actions={[
             {
               label: 'Stop',
