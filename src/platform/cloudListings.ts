@@ -1,4 +1,4 @@
-import type { CloudFile, UploadState } from '../domain/sync/cloudListing';
+import { getParentPath, type CloudFile, type UploadState } from '../domain/sync/cloudListing';
 
 export interface NativeListedFile {
   path: string;
@@ -39,7 +39,7 @@ export function mergeListings(
 ): CloudFile[] {
   const files = [...metadataFiles, ...replicaFiles].map(toCloudFile);
   // The metadata index also lists directories.
-  const directoryPaths = new Set(files.map(({ path }) => path.slice(0, Math.max(path.lastIndexOf('/'), 0))));
+  const directoryPaths = new Set(files.map(({ path }) => getParentPath(path)));
   const filesByPath = new Map<string, CloudFile>();
   for (const uploadState of STATES_BY_PRECEDENCE) {
     for (const file of files) {

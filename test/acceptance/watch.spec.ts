@@ -26,7 +26,7 @@ test('the watch asks to open the app when the phone locks', async ({ app, page }
   await page.goto(app.getUrl());
   const watch = page.getByTestId('watch');
   await expect(watch.getByText('Ready')).toBeVisible();
-  await app.setControls({ phone: { isLocked: true } });
+  await page.getByLabel('Locked').click();
 
   await expect(watch.getByText('Open the app on your phone')).toBeVisible();
 });

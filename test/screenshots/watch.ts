@@ -18,10 +18,10 @@ test('watch', async ({ app, page }) => {
   await saveWatch('capturing', /^[23]\/\d$/);
   await saveWatch('finished', 'Captured');
 
-  await app.setControls({ camera: { permission: 'denied' } });
+  await page.goto(app.getUrl({ camera: { permission: 'denied' } }));
   await watch.getByRole('button', { name: 'Trigger' }).click();
   await saveWatch('failed', 'No camera access');
-  await app.setControls({ phone: { isLocked: true } });
+  await page.getByLabel('Locked').click();
   await saveWatch('unavailable', 'Open the app on your phone');
 
   await app.quit();

@@ -19,3 +19,8 @@ export interface CloudListing {
   /** Files at any depth, including those evicted from the phone and those in the drive's trash. */
   files: CloudFile[];
 }
+
+/** Returns an empty string for a path directly in the app's directory. */
+export function getParentPath(path: CloudPath): CloudPath {
+  return path.slice(0, Math.max(path.lastIndexOf('/'), 0));
+}

@@ -1,7 +1,7 @@
 import type { SyncState } from '../records/syncState';
 import { SESSION_FILE_NAME } from '../sessionFile';
 import { getRetryDelayMs } from './backoff';
-import type { CloudListing, CloudPath } from './cloudListing';
+import type { CloudListing, CloudPath, UploadState } from './cloudListing';
 import { hasSessionFile, indexListing, type ScanIndex } from './scanIndex';
 
 /** With this many sessions missing from one scan, the user is asked before any is removed. */
@@ -51,7 +51,11 @@ export interface SyncPlan {
   decisions: SyncDecision[];
 }
 
-type PlanContext = CloudScan & { index: ScanIndex; nowMs: number };
+type PlanContext = CloudScan & {
+  index: ScanIndex;
+  directoriesBySessionId: Map<string, CloudPath>;
+  nowMs: number;
+};
 
 /** Decides what one scan means for every session. Nothing else removes a session or a cloud copy for sync. */
 export function planSync({ sessions, states, scan, approvedRemovalIds, nowMs }: SyncInput): SyncPlan {
@@ -62,7 +66,10 @@ export function planSync({ sessions, states, scan, approvedRemovalIds, nowMs }: 
     return { hasAccountChanged, decisions: states.map((state) => keep({ ...state, isConfirmed: false })) };
   }
 
-  const context: PlanContext = { ...scan, index: indexListing(scan.listing), nowMs };
+  const directoriesBySessionId = new Map(
+    [...(scan.sessionIdsByDirectory ?? [])].map(([directory, id]) => [id, directory]),
+  );
+  const context: PlanContext = { ...scan, index: indexListing(scan.listing), directoriesBySessionId, nowMs };
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
   const trackedIds = new Set(states.map((state) => state.id));
   const newStates = sessions
@@ -151,8 +158,7 @@ function locateDirectory(state: SyncState, context: PlanContext): CloudPath | nu
   if (hasSessionFile(context.index, state.directory) && !isOwnedByOther(state.directory, state.id, context)) {
     return state.directory;
   }
-  const entries = [...(context.sessionIdsByDirectory ?? [])];
-  return entries.find(([, sessionId]) => sessionId === state.id)?.[0] ?? null;
+  return context.directoriesBySessionId.get(state.id) ?? null;
 }
 
 function chooseDirectory(session: LocalSession, context: PlanContext): CloudPath {
@@ -164,7 +170,7 @@ function chooseDirectory(session: LocalSession, context: PlanContext): CloudPath
 }
 
 function decideUpload(state: SyncState, session: LocalSession, { index, nowMs }: PlanContext): SyncDecision {
-  const getUploadState = (path: string): string =>
+  const getUploadState = (path: string): UploadState | 'absent' =>
     index.uploadStates.get(`${state.directory}/${path}`) ?? 'absent';
   const needsWrite = (path: string): boolean => !['uploading', 'uploaded'].includes(getUploadState(path));
   const allPaths = [...session.filePaths, SESSION_FILE_NAME];
@@ -195,7 +201,7 @@ function decideUpload(state: SyncState, session: LocalSession, { index, nowMs }:
     !index.directories.has(session.directoryName);
   return {
     kind: 'upload',
-    filePaths: session.filePaths.filter(needsWrite),
+    filePaths: session.filePaths.filter((path) => needsWrite(path) || !state.filePaths.includes(path)),
     newDirectory: canRename ? session.directoryName : null,
     state: {
       ...state,

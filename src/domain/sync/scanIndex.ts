@@ -1,6 +1,6 @@
 import type { SyncState } from '../records/syncState';
 import { SESSION_FILE_NAME } from '../sessionFile';
-import type { CloudListing, CloudPath, UploadState } from './cloudListing';
+import { getParentPath, type CloudListing, type CloudPath, type UploadState } from './cloudListing';
 
 /** A listing arranged for look-up. Hidden directories are omitted, since Files moves deleted items to `.Trash`. */
 export interface ScanIndex {
@@ -12,13 +12,12 @@ export interface ScanIndex {
 export function indexListing(listing: CloudListing): ScanIndex {
   const index: ScanIndex = { uploadStates: new Map(), directories: new Set() };
   for (const { path, uploadState } of listing.files) {
-    const segments = path.split('/');
-    if (segments.some((segment) => segment.startsWith('.'))) {
-      continue;
-    }
+    if (path.startsWith('.') || path.includes('/.')) continue;
     index.uploadStates.set(path, uploadState);
-    for (let depth = 1; depth < segments.length; depth += 1) {
-      index.directories.add(segments.slice(0, depth).join('/'));
+    let directory = getParentPath(path);
+    while (directory !== '' && !index.directories.has(directory)) {
+      index.directories.add(directory);
+      directory = getParentPath(directory);
     }
   }
   return index;

@@ -1,5 +1,5 @@
 import { getHash } from 'tinybase';
-import { shallow } from 'zustand/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { isSessionReady, type ReadySession, type Session } from '../../domain/records/session';
 import { serializeSessionFile } from '../../domain/sessionFile';

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { throwIfAborted, toFailure } from '../../domain/errors/AppError';
 import { planSync, type CloudScan, type SyncDecision, type SyncPlan } from '../../domain/sync/planSync';
 import { updateSettings } from '../../store/queries';
@@ -38,7 +40,7 @@ export function applyScan(
         deleteSessions(store, [state.id]);
       } else if (!state.isDeletionRequested && !store.getRecord('sessions', state.id)) {
         store.deleteRecord('syncStates', state.id);
-      } else {
+      } else if (!shallow(state, store.getRecord('syncStates', state.id))) {
         store.setRecord('syncStates', state);
       }
     }
