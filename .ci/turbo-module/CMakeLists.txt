@@ -16,7 +16,9 @@ target_include_directories(reactnative SYSTEM INTERFACE
   "${react_common_directory}"
   "${react_common_directory}/callinvoker"
   "${react_common_directory}/react/bridging"
+  "${react_common_directory}/react/debug"
   "${react_common_directory}/react/nativemodule/core"
+  "${react_common_directory}/react/timing"
   "${react_common_directory}/reactperflogger"
   "${FOLLY_INCLUDE_DIRECTORY}")
 target_compile_definitions(reactnative INTERFACE GLOG_USE_GLOG_EXPORT FOLLY_CFG_NO_COROUTINES=1)
