@@ -98,6 +98,12 @@ export class RecordStore {
     return () => this.store.delListener(listenerId);
   }
 
+  /** Calls `listener` once per transaction that changes the table. */
+  addTableListener(table: TableName, listener: () => void): Unsubscribe {
+    const listenerId = this.store.addTableListener(table, listener);
+    return () => this.store.delListener(listenerId);
+  }
+
   /** Listens to the membership and order of one group of an index. */
   addIndexListener(index: IndexName, key: string, listener: () => void): Unsubscribe {
     const listenerId = this.indexes.addSliceRowIdsListener(index, key, listener);

@@ -44,7 +44,7 @@ export function useIndexedIds(index: IndexName, key: string): string[] {
 export function useTableSelector<Result>(table: TableName, select: (store: RecordStore) => Result): Result {
   const store = useRecordStore();
   const subscribe = useCallback(
-    (onChange: () => void) => store.addRecordListener(table, null, onChange),
+    (onChange: () => void) => store.addTableListener(table, onChange),
     [store, table],
   );
   const selectShallow = useShallow(select);
