@@ -83,6 +83,7 @@ test('clipped pixels', async ({ app, page, touch, saveScreenshot }) => {
   await page.getByRole('radio', { name: 'Coverage' }).tap();
   await saveScreenshot('analysis-coverage', ['small']);
 
+  await analysis.dragSheet(-300);
   await tapButton(page, /^Brightest pixel/);
   await page.getByRole('radio', { name: 'False color' }).tap();
   await expect(analysis.readout).toContainText('clipped');

@@ -11,9 +11,9 @@ import { RampBar } from './RampBar';
 
 export const LEGEND_BAR_HEIGHT = 8;
 const TICK_SPACING = 56;
-const LABEL_WIDTH = 96;
-/** The width of a digit of a tick label, which keeps the outer labels inside the legend. */
-const DIGIT_WIDTH = 7.5;
+const MAX_FONT_SIZE_MULTIPLIER = 1.15;
+/** The width of a tabular digit of a tick label, rounded up. */
+const DIGIT_WIDTH = 8;
 
 interface LegendProps {
   colorScale: ColorScale;
@@ -32,7 +32,7 @@ export function Legend({ colorScale, axis = colorScale }: LegendProps): ReactEle
       <View style={styles.labels}>
         {ticks.map((tick) => {
           const label = formatCompact(tick, locale);
-          const margin = (label.length * DIGIT_WIDTH) / 2;
+          const margin = (label.length * DIGIT_WIDTH * MAX_FONT_SIZE_MULTIPLIER) / 2;
           const center = Math.min(Math.max(getScalePosition(axis, tick) * width, margin), width - margin);
           return (
             <Text
@@ -40,8 +40,8 @@ export function Legend({ colorScale, axis = colorScale }: LegendProps): ReactEle
               variant="caption"
               color="secondaryText"
               isCentered
-              maxFontSizeMultiplier={1.15}
-              style={[styles.label, { left: center - LABEL_WIDTH / 2 }]}
+              maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+              style={[styles.label, { left: center - margin, width: 2 * margin }]}
             >
               {label}
             </Text>
@@ -53,6 +53,6 @@ export function Legend({ colorScale, axis = colorScale }: LegendProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  labels: { height: 24, overflow: 'hidden' },
-  label: { position: 'absolute', bottom: 0, width: LABEL_WIDTH },
+  labels: { height: 24 },
+  label: { position: 'absolute', bottom: 0 },
 });

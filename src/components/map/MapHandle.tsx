@@ -52,7 +52,7 @@ export function MapHandle({
   children = <View style={styles.dot} />,
 }: MapHandleProps): ReactElement {
   const { haptics } = useServices();
-  const { viewport, layout, dragPoint, setIsDragging, handleTap } = useMapContext();
+  const { viewport, layout, dragPoint, isDragging, setIsDragging, handleTap } = useMapContext();
   const { imageSize } = layout;
   const isActive = useSharedValue(false);
   /** From the finger's position in the window to the handle's position in the map. */
@@ -107,7 +107,11 @@ export function MapHandle({
 
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = toMapPosition(viewport.get(), isActive.get() ? dragPoint.get() : point);
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    // The other handles would lie over the loupe.
+    return {
+      opacity: isDragging && !isActive.get() ? 0 : 1,
+      transform: [{ translateX: x }, { translateY: y }],
+    };
   });
 
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

@@ -6,7 +6,7 @@ import type { Shape } from '../../domain/geometry';
 import { colors } from '../../ui/tokens';
 import type { Viewport } from './viewport';
 
-const HALO_COLOR = 'rgba(0, 0, 0, 0.45)';
+const HALO_COLOR = 'rgba(0, 0, 0, 0.4)';
 const FILL_COLOR = 'rgba(255, 255, 255, 0.14)';
 
 export interface MapOutline {
@@ -28,9 +28,9 @@ interface ShapeOutlineProps {
 /** A shape in image coordinates, with a stroke of constant width on screen and a dark halo for contrast. */
 export function ShapeOutline({ outline, viewport }: ShapeOutlineProps): ReactElement {
   const { shape, color = colors.text, isSelected, isOpen } = outline;
-  const lineWidth = isSelected ? 2 : 1.5;
+  const lineWidth = isSelected ? 2.5 : 1.5;
   const strokeWidth = useDerivedValue(() => lineWidth / viewport.get().scale);
-  const haloWidth = useDerivedValue(() => (lineWidth + 2) / viewport.get().scale);
+  const haloWidth = useDerivedValue(() => (lineWidth + 1.5) / viewport.get().scale);
 
   const vertices = shape.points.map(({ x, y }) => ({ x: x + 0.5, y: y + 0.5 }));
   const isClosed = shape.type === 'polygon' && !isOpen;

@@ -35,13 +35,14 @@ float3 getColor(float2 position) {
   float code = bytes.r * 256.0 + bytes.g;
   float level = saturate((code - grayCodes.x) / (grayCodes.y - grayCodes.x));
   float3 gray = float3(0.06 + 0.7 * level * level);
-  if (highlightCode >= 0.0) return code > highlightCode ? highlightColor.rgb : gray * 0.75;
+  if (highlightCode >= 0.0) return code > highlightCode ? highlightColor.rgb : gray * 0.85;
   if (isCoverage > 0.5) return getCoverageColor(bytes.b, gray, position);
   return colorTable.eval(bytes.gr + 0.5).rgb;
 }
 
-// Codes cannot be interpolated, so four colors within the screen pixel are averaged against aliasing.
+// Codes cannot be interpolated, so a strongly reduced image averages four colors per screen pixel against aliasing.
 half4 main(float2 position) {
+  if (scale * pixelRatio > 0.5) return half4(half3(getColor(position)), 1.0);
   float offset = 0.25 / (scale * pixelRatio);
   float3 sum = getColor(position + float2(-offset, -offset)) + getColor(position + float2(offset, -offset)) +
       getColor(position + float2(-offset, offset)) + getColor(position + float2(offset, offset));

@@ -44,6 +44,7 @@ export function useViewport(
   const viewport = useSharedValue(settledViewport);
   const hasPinched = useSharedValue(false);
   const hasUserMoved = useRef(false);
+  const previousWidth = useRef<number | null>(null);
   const reportTap = useStableCallback(onTap);
 
   const settleViewport = useStableCallback((target: Viewport) => {
@@ -60,7 +61,10 @@ export function useViewport(
     const target = hasUserMoved.current
       ? clampViewport(settledViewport, nextLayout)
       : getInitialViewport(nextLayout, shouldFill);
-    viewport.set(withTiming(target, TIMING));
+    // A sheet slides, so the image slides with it. A rotation changes the width at once.
+    const isSameWidth = nextLayout.visibleSize.width === previousWidth.current;
+    previousWidth.current = nextLayout.visibleSize.width;
+    viewport.set(isSameWidth ? withTiming(target, TIMING) : target);
     setSettledViewport(target);
   });
   useEffect(() => adaptToLayout(layout), [adaptToLayout, layout]);

@@ -43,7 +43,7 @@ export function AnalysisMap({ workspace, bottomInset, mapRef }: AnalysisMapProps
         factorK={view.factorK}
         highlightThresholdCdm2={isGlare ? glare.threshold.cdm2 : undefined}
         bottomInset={bottomInset}
-        shouldFill
+        shouldFill={bottomInset > 0}
         outlines={isGlare ? [] : listOutlines(editor)}
         onTap={workspace.tapPixel}
         isTapImmediate={!isShapeTool(tool)}

@@ -1,6 +1,7 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,8 +35,13 @@ export function Workspace({ session, histogram }: WorkspaceProps): ReactElement 
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const mapRef = useRef<LuminanceMapRef>(null);
-  const workspace = useWorkspace(session, (point) => mapRef.current?.revealPoint(point));
-  const { tool, sheetIndex } = workspace;
+  const sheetRef = useRef<BottomSheet>(null);
+  const [sheetIndex, setSheetIndex] = useState(OPEN_INDEX);
+  const workspace = useWorkspace(session, {
+    revealPoint: (point) => mapRef.current?.revealPoint(point),
+    openSheet: () => sheetRef.current?.snapToIndex(OPEN_INDEX),
+  });
+  const { tool } = workspace;
 
   const sheetHeights = useMemo(() => getSheetHeights(height - top, bottom), [height, top, bottom]);
   const panelProps = {
@@ -74,7 +80,8 @@ export function Workspace({ session, histogram }: WorkspaceProps): ReactElement 
             {...panelProps}
             heights={sheetHeights}
             index={sheetIndex}
-            onIndexChange={workspace.setSheetIndex}
+            sheetRef={sheetRef}
+            onIndexChange={setSheetIndex}
           />
         )}
       </View>

@@ -7,7 +7,6 @@ import type { ReadySession } from '../../domain/records/session';
 import { useGlare, type Glare } from './glare/useGlare';
 import { useRegionEditor, type RegionEditor } from './regions/useRegionEditor';
 import { isShapeTool, type Tool } from './ToolBar';
-import { OPEN_INDEX } from './ToolSheet';
 import { useSessionView, type SessionView } from './useSessionView';
 
 export type OpenDialog =
@@ -23,7 +22,6 @@ export interface WorkspaceState {
   glare: Glare;
   tool: Tool;
   isListOpen: boolean;
-  sheetIndex: number;
   dialog: OpenDialog | null;
   /** `tapCount` tells two taps on one pixel apart. */
   readout: { pixel: Point; tapCount: number } | null;
@@ -34,15 +32,22 @@ export interface WorkspaceState {
   tapPixel: (pixel: Point) => void;
   showMaximum: () => void;
   setIsListOpen: (isListOpen: boolean) => void;
-  setSheetIndex: (index: number) => void;
   setDialog: (dialog: OpenDialog | null) => void;
 }
 
-/** `revealPoint` pans the map to an image point. */
-export function useWorkspace(session: ReadySession, revealPoint: (point: Point) => void): WorkspaceState {
+interface WorkspaceControls {
+  /** Pans the map to an image point. */
+  revealPoint: (point: Point) => void;
+  /** Moves the sheet to the height that shows both the panel and the map. */
+  openSheet: () => void;
+}
+
+export function useWorkspace(
+  session: ReadySession,
+  { revealPoint, openSheet }: WorkspaceControls,
+): WorkspaceState {
   const [tool, setTool] = useState<Tool>('scale');
   const [isListOpen, setIsListOpen] = useState(false);
-  const [sheetIndex, setSheetIndex] = useState(OPEN_INDEX);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const [readout, setReadout] = useState<WorkspaceState['readout']>(null);
   const [source, setSource] = useState<{ index: number; thresholdCdm2: number } | null>(null);
@@ -54,7 +59,7 @@ export function useWorkspace(session: ReadySession, revealPoint: (point: Point) 
     setTool(nextTool);
     setIsListOpen(false);
     setReadout(null);
-    setSheetIndex(OPEN_INDEX);
+    openSheet();
   }
 
   function selectTool(nextTool: Tool): void {
@@ -71,7 +76,7 @@ export function useWorkspace(session: ReadySession, revealPoint: (point: Point) 
 
   function selectSource(index: number, center: Point): void {
     setSource({ index, thresholdCdm2: glare.threshold.cdm2 });
-    setSheetIndex(OPEN_INDEX);
+    openSheet();
     revealPoint(center);
   }
 
@@ -86,7 +91,7 @@ export function useWorkspace(session: ReadySession, revealPoint: (point: Point) 
 
   function showMaximum(): void {
     tapPixel(session.summary.maxPosition);
-    setSheetIndex(OPEN_INDEX);
+    openSheet();
     revealPoint(session.summary.maxPosition);
   }
 
@@ -96,7 +101,6 @@ export function useWorkspace(session: ReadySession, revealPoint: (point: Point) 
     glare,
     tool,
     isListOpen,
-    sheetIndex,
     dialog,
     readout,
     selectedSourceIndex: source?.thresholdCdm2 === glare.threshold.cdm2 ? source.index : null,
@@ -106,7 +110,6 @@ export function useWorkspace(session: ReadySession, revealPoint: (point: Point) 
     tapPixel,
     showMaximum,
     setIsListOpen,
-    setSheetIndex,
     setDialog,
   };
 }

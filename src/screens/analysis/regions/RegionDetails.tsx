@@ -9,6 +9,7 @@ import { ProfileChart } from '../../../components/charts/ProfileChart';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { useLocale } from '../../../components/RuntimeContext';
 import { formatRatio } from '../../../domain/describeStatistics';
+import { formatPercent } from '../../../domain/formatNumber';
 import { scaleHistogram } from '../../../domain/measurement';
 import type { Region } from '../../../domain/records/region';
 import { pickShape } from '../../../domain/shapes';
@@ -46,6 +47,8 @@ export function RegionDetails({
 
   const ratio = reference && formatRatio(statistics, reference.stats, locale);
   const comparison = reference?.id === region.id ? 'reference' : ratio && `${ratio} to ${reference?.name}`;
+  const tooDarkNote =
+    statistics.tooDarkFraction > 0 && `${formatPercent(statistics.tooDarkFraction, locale)} too dark`;
 
   function previewRadius(radiusPx: number): void {
     editor.setRadiusPx(radiusPx);
@@ -59,8 +62,8 @@ export function RegionDetails({
           <Text variant="headline" role="heading" numberOfLines={1}>
             {region.name}
           </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {comparison ? `cd/m² · ${comparison}` : 'cd/m²'}
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {['cd/m²', comparison, tooDarkNote].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <CalibrationBadge isCalibrated={view.isCalibrated} />
@@ -106,7 +109,7 @@ export function RegionDetails({
           <HistogramChart
             histogram={scaleHistogram(data.histogram, factorK)}
             colorScale={colorScale}
-            barHeight={isCompact || region.type === 'point' ? 36 : 56}
+            barHeight={isCompact ? 32 : 46}
           />
         )}
       </View>
@@ -115,8 +118,8 @@ export function RegionDetails({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 48 },
+  header: { minHeight: 48, marginBottom: spacing.xs },
   actions: { flexDirection: 'row', marginLeft: -spacing.xs, marginRight: -spacing.md },
-  chart: { minHeight: 88, paddingVertical: spacing.sm },
+  chart: { minHeight: 88, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   pointChart: { minHeight: 76, paddingBottom: spacing.xs },
 });

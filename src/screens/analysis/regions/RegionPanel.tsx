@@ -9,6 +9,7 @@ import { spacing } from '../../../ui/tokens';
 import type { SessionView } from '../useSessionView';
 import { RadiusSlider } from './RadiusSlider';
 import { RegionDetails } from './RegionDetails';
+import { ShapeIllustration } from './ShapeIllustration';
 import type { RegionEditor } from './useRegionEditor';
 
 interface RegionPanelProps {
@@ -33,7 +34,8 @@ export function RegionPanel({ shapeType, onRename, ...props }: RegionPanelProps)
     );
   }
   return (
-    <Column style={styles.instructions}>
+    <Column style={[styles.instructions, props.isCompact && styles.compactInstructions]}>
+      {!props.isCompact && <ShapeIllustration type={shapeType} />}
       <DraftControls type={shapeType} draft={draft} />
       {shapeType === 'point' && <RadiusSlider radiusPx={radiusPx} onChange={setRadiusPx} />}
     </Column>
@@ -41,5 +43,6 @@ export function RegionPanel({ shapeType, onRename, ...props }: RegionPanelProps)
 }
 
 const styles = StyleSheet.create({
-  instructions: { paddingVertical: spacing.lg },
+  instructions: { minHeight: 224, paddingVertical: spacing.md },
+  compactInstructions: { minHeight: 0 },
 });

@@ -7,7 +7,6 @@ import { formatPercent } from '../../../domain/formatNumber';
 import type { Statistics } from '../../../domain/measurement';
 import { Row } from '../../../ui/Stack';
 import { Stat } from '../../../ui/Stat';
-import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 
 /** The four main values fit a small phone in the large font up to this many characters in all. */
@@ -23,7 +22,7 @@ interface StatisticsGridProps {
 export function StatisticsGrid({ statistics, factorK, meanLabel }: StatisticsGridProps): ReactElement {
   const locale = useLocale();
   const format = (name: StatisticName): string => formatStatistic(statistics, name, factorK, locale);
-  const { clippedFraction, tooDarkFraction } = statistics;
+  const { clippedFraction } = statistics;
   const columns = [
     {
       label: meanLabel,
@@ -45,21 +44,14 @@ export function StatisticsGrid({ statistics, factorK, meanLabel }: StatisticsGri
   const isCompact = columns.map(({ value }) => value).join('').length > MAX_LARGE_TEXT_LENGTH;
 
   return (
-    <View>
-      <Row isSpread isWrapping>
-        {columns.map(({ label, value, detail }) => (
-          <View key={label} style={styles.column}>
-            <Stat label={label} value={value} isCompact={isCompact} />
-            <Stat {...detail} isCompact />
-          </View>
-        ))}
-      </Row>
-      {tooDarkFraction > 0 && (
-        <Text variant="caption" color="accent">
-          {formatPercent(tooDarkFraction, locale)} of the pixels are too dark to measure.
-        </Text>
-      )}
-    </View>
+    <Row isSpread isWrapping>
+      {columns.map(({ label, value, detail }) => (
+        <View key={label} style={styles.column}>
+          <Stat label={label} value={value} isCompact={isCompact} />
+          <Stat {...detail} isCompact />
+        </View>
+      ))}
+    </Row>
   );
 }
 
