@@ -41,7 +41,7 @@ test('points and profiles', async ({ app, page, touch, saveScreenshot }) => {
   await addPoint(page, map, SPOTS.tealWall, 1.18);
   await addPoint(page, map, SPOTS.desk, 1.13);
   await saveScreenshot('calibration-three-points', ['small', 'landscape']);
-  await addPoint(page, map, SPOTS.ceiling, 1.8);
+  await addPoint(page, map, SPOTS.lintel, 1.8);
   await saveScreenshot('calibration-outlier');
 
   await getButton(page, 'Apply').tap();

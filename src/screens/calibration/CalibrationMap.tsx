@@ -76,6 +76,7 @@ export function CalibrationMap({ session, points, drafting }: CalibrationMapProp
         colorScale={colorScale}
         factorK={1}
         outlines={outlines}
+        shouldFill
         onTap={placeDraft}
       >
         {markers}

@@ -9,7 +9,7 @@ export const SPOTS = {
   tealWall: { x: 200, y: 420 },
   pillar: { x: 770, y: 560 },
   desk: { x: 560, y: 1040 },
-  ceiling: { x: 700, y: 290 },
+  lintel: { x: 700, y: 345 },
 };
 
 /** Taps `pixel` on the Calibration screen and returns the estimate that the editor shows. */
