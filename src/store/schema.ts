@@ -4,6 +4,7 @@ import type { MapSettings } from '../domain/records/mapSettings';
 import type { Region } from '../domain/records/region';
 import type { Session } from '../domain/records/session';
 import type { Settings } from '../domain/records/settings';
+import type { ShotMeasurement } from '../domain/records/shotMeasurement';
 import type { SyncState } from '../domain/records/syncState';
 import type { TimeLapse } from '../domain/records/timeLapse';
 
@@ -16,6 +17,7 @@ export interface Tables {
   calibrationProfiles: CalibrationProfile;
   mapSettings: MapSettings;
   regions: Region;
+  shotMeasurements: ShotMeasurement;
   exportJobs: ExportJob;
   settings: Settings;
   syncStates: SyncState;

@@ -4,6 +4,7 @@ import { CaptureController } from './capture/CaptureController';
 import { SharedCamera } from './capture/SharedCamera';
 import type { WorkflowContext } from './context';
 import { ProcessingQueue } from './processing/ProcessingQueue';
+import { SeriesMeasurer } from './series/SeriesMeasurer';
 import { purgeExpiredSessions } from './sessions/purgeSessions';
 import { recoverSessions } from './sessions/recoverSessions';
 import { SESSIONS_DIRECTORY, TEMPORARY_DIRECTORY } from './storagePaths';
@@ -17,6 +18,7 @@ export interface Runtime extends WorkflowContext {
   sharedCamera: SharedCamera;
   capture: CaptureController;
   timeLapseRunner: TimeLapseRunner;
+  seriesMeasurer: SeriesMeasurer;
   sync: CloudSync;
   dispose(): Promise<void>;
 }
@@ -36,6 +38,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const capture = new CaptureController({ ...context, processing, sharedCamera });
   const timeLapseRunner = new TimeLapseRunner({ ...context, processing, sharedCamera });
   const watchRemote = new WatchRemote({ ...context, capture, timeLapseRunner });
+  const seriesMeasurer = new SeriesMeasurer(context);
   const sync = new CloudSync(context);
   // A removal that fails stays in Recently deleted and is repeated at the next launch.
   const purge = purgeExpiredSessions({ ...context, processing }).catch(() => undefined);
@@ -46,10 +49,11 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     await timeLapseRunner.dispose();
     await capture.dispose();
     await sharedCamera.dispose();
+    await seriesMeasurer.dispose();
     await processing.dispose();
     await purge;
     await store.flushChanges();
   }
 
-  return { ...context, processing, sharedCamera, capture, timeLapseRunner, sync, dispose };
+  return { ...context, processing, sharedCamera, capture, timeLapseRunner, seriesMeasurer, sync, dispose };
 }
