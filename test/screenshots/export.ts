@@ -19,6 +19,11 @@ test('export of an uncalibrated session', async ({ app, page, saveScreenshot }) 
   const { bytes } = await app.receiveSharedFile(() => getButton(page, 'Try again').tap());
   await saveScreenshot('export-done', ['small']);
   await writeFile('screenshots/export-file-estimated.png', bytes);
+
+  await app.setControls({ phone: { isSharingUnavailable: true } });
+  await getButton(page, 'Share again').tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot('export-sharing-unavailable');
 });
 
 test('export of a calibrated session', async ({ app, page, saveScreenshot }) => {
@@ -33,7 +38,7 @@ test('export of a calibrated session', async ({ app, page, saveScreenshot }) => 
   await getCheckbox(page, 'Calibrated HDR').tap();
   await saveScreenshot('export-calibrated');
   await getCheckbox(page, 'Session ZIP').tap();
-  await page.getByText(/were not kept/).scrollIntoViewIfNeeded();
+  await page.getByText(/the ZIP cannot include them/).scrollIntoViewIfNeeded();
   await saveScreenshot('export-originals-not-kept');
   await getButton(page, 'Export').tap();
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[2-9]\d/);

@@ -3,9 +3,8 @@ import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { Skia } from 'react-native-skia';
 
+import { ENGLISH_LOCALE } from '../../../test/support/locales';
 import { encodeLegend } from './encodeLegend';
-
-const LOCALE = { languageTag: 'en-US', decimalSeparator: '.', groupingSeparator: ',', uses24HourClock: true };
 
 function loadFonts() {
   const fonts = Skia.TypefaceFontProvider.Make();
@@ -27,7 +26,7 @@ function drawLegend(fields = {}) {
     footnote: 'Not calibrated against a luminance meter.',
     ...fields,
   };
-  return PNG.sync.read(Buffer.from(encodeLegend(legend, LOCALE, loadFonts())));
+  return PNG.sync.read(Buffer.from(encodeLegend(legend, ENGLISH_LOCALE, loadFonts())));
 }
 
 describe('encodeLegend', () => {

@@ -15,7 +15,9 @@ const MIN_WIDTH = 360;
 const MARGIN = 32;
 const BAR_HEIGHT = 24;
 const TICK_LENGTH = 6;
-const TICK_SPACING = 72;
+const MIN_TICK_SPACING = 72;
+/** The width of the widest character of a tick label. */
+const DIGIT_WIDTH = 9;
 const STATUS_WIDTH = 104;
 const STATUS_HEIGHT = 28;
 /** Exceeds the height of a legend whose texts all wrap. */
@@ -90,24 +92,34 @@ function drawScaleCaption(
 
 function drawBar(painter: LegendPainter, { ramp }: ColorScale, top: number): number {
   const colors = getRampColors(ramp);
-  // Each color extends to the right edge and the next one covers it, so rounding leaves no gap.
+  const stepWidth = painter.width / colors.length;
+  // Each color extends under the next one, so rounding leaves no gap.
   colors.forEach((color, index) => {
-    const left = (painter.width * index) / colors.length;
-    painter.fillRectangle(Skia.XYWHRect(left, top, painter.width - left, BAR_HEIGHT), color);
+    const width = Math.min(2, colors.length - index) * stepWidth;
+    painter.fillRectangle(Skia.XYWHRect(index * stepWidth, top, width, BAR_HEIGHT), color);
   });
   painter.fillRectangle(Skia.XYWHRect(0, top + BAR_HEIGHT, painter.width, 1), PAPER_COLORS.text);
   return top + BAR_HEIGHT;
 }
 
 function drawTicks(painter: LegendPainter, colorScale: ColorScale, locale: Locale, top: number): number {
+  const spacing = Math.max(
+    MIN_TICK_SPACING,
+    (formatCompact(colorScale.max, locale).length + 2) * DIGIT_WIDTH,
+  );
   let bottom = top;
-  for (const tick of getLuminanceTicks(colorScale, Math.floor(painter.width / TICK_SPACING))) {
-    const center = getScalePosition(colorScale, tick) * painter.width;
-    painter.fillRectangle(Skia.XYWHRect(center - 0.5, top, 1, TICK_LENGTH), PAPER_COLORS.text);
-    bottom = painter.drawText(formatCompact(tick, locale), TEXT_STYLES.tick, {
-      left: center - TICK_SPACING,
+  for (const tick of getLuminanceTicks(colorScale, Math.floor(painter.width / spacing))) {
+    const position = getScalePosition(colorScale, tick) * painter.width;
+    painter.fillRectangle(Skia.XYWHRect(position - 0.5, top, 1, TICK_LENGTH), PAPER_COLORS.text);
+
+    const label = formatCompact(tick, locale);
+    // A label may reach into the margin, but not past the image's edge.
+    const inset = (label.length * DIGIT_WIDTH) / 2 - MARGIN;
+    const center = Math.min(Math.max(position, inset), painter.width - inset);
+    bottom = painter.drawText(label, TEXT_STYLES.tick, {
+      left: center - spacing,
       top: top + TICK_LENGTH + 3,
-      width: 2 * TICK_SPACING,
+      width: 2 * spacing,
       align: TextAlign.Center,
     });
   }

@@ -1,7 +1,6 @@
+import { ENGLISH_LOCALE } from '../../../test/support/locales';
 import { createSession } from '../records/session';
 import { describeMissingOriginals, listExportChoices } from './exportChoices';
-
-const LOCALE = { languageTag: 'en-US', decimalSeparator: '.', groupingSeparator: ',', uses24HourClock: true };
 
 function createRecords(records = {}, sessionFields = {}) {
   const session = createSession({
@@ -15,7 +14,7 @@ function createRecords(records = {}, sessionFields = {}) {
 }
 
 function getChoice(kind, allRecords) {
-  return listExportChoices(allRecords, LOCALE).find((choice) => choice.kind === kind);
+  return listExportChoices(allRecords, ENGLISH_LOCALE).find((choice) => choice.kind === kind);
 }
 
 describe('listExportChoices', () => {
@@ -26,7 +25,7 @@ describe('listExportChoices', () => {
   it('says that a calibrated HDR covers only the calibrated sessions', () => {
     expect(getChoice('calibratedHdr', [createRecords(), createRecords({ calibration: {} })])).toMatchObject({
       isAvailable: true,
-      description: 'Radiance file of the 1 calibrated session only',
+      description: 'Only for 1 calibrated session',
     });
   });
 

@@ -46,7 +46,7 @@ export function listExportChoices(allRecords: SessionRecords[], locale: Locale):
     {
       kind: 'sessionZip',
       label: 'Session ZIP',
-      description: `${describeSessionZip(sessions)}, about ${formatBytes(getTotalSizeBytes(sessions), locale)}`,
+      description: `${describeSessionZip(sessions)}, up to ${formatBytes(getTotalSizeBytes(sessions), locale)}`,
       isAvailable: true,
     },
   ];
@@ -64,7 +64,7 @@ function describeCalibratedHdr(calibratedCount: number, sessionCount: number): s
   if (calibratedCount === 0) return 'Needs a calibration';
   return calibratedCount === sessionCount
     ? 'Radiance file for evalglare and other tools'
-    : `Radiance file of the ${formatCount(calibratedCount, 'calibrated session')} only`;
+    : `Only for ${formatCount(calibratedCount, 'calibrated session')}`;
 }
 
 function describeMeasurements(regionCount: number, pointCount: number): string {

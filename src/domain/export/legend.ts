@@ -28,9 +28,6 @@ export function createSessionLegend(
   locale: Locale,
 ): LegendContent {
   const { clippedFraction } = session.summary;
-  const calibrationNote = calibration
-    ? `${describeCalibration(calibration, locale)}.`
-    : 'Not calibrated against a luminance meter.';
   const clippingNote =
     clippedFraction > 0
       ? ` ${formatPercent(clippedFraction, locale)} of the image is clipped; values there are lower bounds.`
@@ -39,10 +36,25 @@ export function createSessionLegend(
     mapSize: { width: session.width, height: session.height },
     colorScale,
     title: session.name,
-    subtitle: [formatDateTime(session.createdAt, locale), session.deviceModel, describeSource(session)]
+    subtitle: [
+      formatDateTime(removeOffset(session.createdAt), locale),
+      session.deviceModel,
+      describeSource(session),
+    ]
       .filter((part) => part !== null)
       .join(' · '),
     isCalibrated: calibration !== null,
-    footnote: calibrationNote + clippingNote,
+    footnote: describeAccuracy(calibration, locale) + clippingNote,
   };
+}
+
+/** A report states the time of day at the site, wherever the phone is when it exports. */
+function removeOffset(timestamp: string): string {
+  return timestamp.replace(/(Z|[+-]\d\d:\d\d)$/, '');
+}
+
+function describeAccuracy(calibration: Calibration | null, locale: Locale): string {
+  if (calibration === null) return 'Not calibrated against a luminance meter.';
+  const description = describeCalibration(calibration, locale);
+  return calibration.source === 'import' ? `${description}.` : `Calibration: ${description}.`;
 }

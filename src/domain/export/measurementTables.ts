@@ -1,3 +1,4 @@
+import { getPointError } from '../calibration/fit';
 import { scaleStatistics, type ProfileSample, type Statistics } from '../measurement';
 import type { Calibration, CalibrationPoint } from '../records/calibration';
 import type { Region } from '../records/region';
@@ -59,7 +60,7 @@ export function createProfileRow(records: CalibratedSession, line: Region, sampl
 }
 
 export function createCalibrationPointRow(records: CalibratedSession, point: CalibrationPoint): CsvRow {
-  const luminanceCdm2 = point.estimatedCdm2 * getFactorK(records.calibration);
+  const factorK = getFactorK(records.calibration);
   return {
     ...createSessionColumns(records),
     x_px: point.x,
@@ -67,8 +68,8 @@ export function createCalibrationPointRow(records: CalibratedSession, point: Cal
     radius_px: point.radiusPx,
     meter_cdm2: point.meterCdm2,
     uncalibrated_cdm2: point.estimatedCdm2,
-    luminance_cdm2: luminanceCdm2,
-    error_percent: (100 * (luminanceCdm2 - point.meterCdm2)) / point.meterCdm2,
+    luminance_cdm2: point.estimatedCdm2 * factorK,
+    error_percent: 100 * getPointError(point, factorK),
     used_in_fit: point.calibrationId === records.calibration?.id && !point.isExcluded,
   };
 }

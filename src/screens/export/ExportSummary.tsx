@@ -50,7 +50,7 @@ function SessionSummary({ session }: { session: ReadySession }): ReactElement {
             {'\n'}
             {session.width} × {session.height} px
           </Text>
-          <Row isWrapping style={styles.status}>
+          <Row isWrapping style={calibration && styles.calibratedStatus}>
             <CalibrationBadge isCalibrated={calibration !== undefined} />
             {!calibration && (
               <Button
@@ -62,7 +62,12 @@ function SessionSummary({ session }: { session: ReadySession }): ReactElement {
           </Row>
         </Column>
       </Row>
-      <Legend colorScale={colorScale} />
+      <Column gap="xs">
+        <Text variant="caption" color="secondaryText">
+          Luminance in cd/m²
+        </Text>
+        <Legend colorScale={colorScale} />
+      </Column>
     </Card>
   );
 }
@@ -90,8 +95,8 @@ function GroupSummary({ sessions }: { sessions: ReadySession[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  sessionCard: { paddingBottom: spacing.md, gap: spacing.lg },
-  singlePreview: { width: 104, height: 136 },
+  sessionCard: { paddingBottom: spacing.md },
+  singlePreview: { width: 96, height: 124 },
   groupPreview: { flex: 1, height: 104 },
-  status: { minHeight: 32 },
+  calibratedStatus: { marginTop: spacing.xs },
 });
