@@ -75,3 +75,16 @@ test('many missing sessions are removed only after the user agrees', async ({ ap
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(page.getByText('No sessions yet')).toBeVisible();
 });
+
+test('the delete confirmation says that the cloud copy is deleted too, and it is', async ({ app, page }) => {
+  await app.addSession({ name: 'Atrium', frameSize: 'tiny' });
+  await app.seed(({ store }) => updateSettings(store, { syncEnabled: true }));
+  await app.open();
+  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+
+  await page.getByRole('button', { name: /actions.*Atrium/i }).click();
+  await page.getByText('Delete', { exact: true }).click();
+  await expect(page.getByText(/The copy in your cloud drive is deleted too/)).toBeVisible();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect.poll(() => readdir(app.storage.cloudRootDirectory)).toEqual([]);
+});

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { useTableSelector } from '../../store/hooks';
 import { Dialog } from '../../ui/Dialog';
-import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RETENTION_DAYS } from '../../workflows/sessions/purgeSessions';
 import { useRuntime } from '../RuntimeContext';
@@ -19,9 +18,11 @@ export function MissingSessionsDialog(): ReactElement | null {
   );
   if (sessionIds.length === 0) return null;
 
+  const subject = sessionIds.length === 1 ? 'A session is' : `${sessionIds.length} sessions are`;
+  const unlistedCount = sessionIds.length - names.length;
   return (
     <Dialog
-      title={`${sessionIds.length === 1 ? 'A session is' : `${sessionIds.length} sessions are`} gone from your cloud drive`}
+      title={`${subject} gone from your cloud drive`}
       message={`Remove from this phone too? Removed sessions stay in Recently deleted for ${RETENTION_DAYS} days. Sessions you keep upload again.`}
       dismissLabel="Not now"
       onDismiss={() => sync.postponeMissingSessions()}
@@ -30,16 +31,10 @@ export function MissingSessionsDialog(): ReactElement | null {
         { label: 'Keep on this phone', onPress: () => sync.keepMissingSessions() },
       ]}
     >
-      <Column gap="xs">
-        {names.map((name, index) => (
-          <Text key={sessionIds[index]} numberOfLines={1}>
-            {name}
-          </Text>
-        ))}
-        {sessionIds.length > names.length && (
-          <Text color="secondaryText">and {sessionIds.length - names.length} more</Text>
-        )}
-      </Column>
+      <Text variant="label" numberOfLines={2}>
+        {names.join(' · ')}
+        {unlistedCount > 0 && ` and ${unlistedCount} more`}
+      </Text>
     </Dialog>
   );
 }
