@@ -28,6 +28,7 @@ export function deleteSessionRecords(store: RecordStore, session: Session): void
   store.runTransaction(() => {
     store.deleteRecord('sessions', session.id);
     store.deleteRecord('mapSettings', session.id);
+    store.deleteRecord('shotMeasurements', session.id);
     if (calibration) store.deleteRecord('calibrations', calibration.id);
     calibrationPoints.forEach((point) => store.deleteRecord('calibrationPoints', point.id));
     regions.forEach((region) => store.deleteRecord('regions', region.id));

@@ -1,8 +1,11 @@
 import { addSession } from '../../../test/support/addSession';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { seedStorage } from '../../../test/support/seedStorage';
+import { createSeries, createSeriesRegion, createShotSession } from '../../../test/support/series';
+import { startTestRuntime } from '../../../test/support/startTestRuntime';
 import { createTimestamp } from '../../domain/dateTime';
 import { startRuntime } from '../runtime';
+import { purgeSessions } from './purgeSessions';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -25,5 +28,38 @@ describe('Recently deleted', () => {
 
   it('removes a session after 30 days', async () => {
     expect(await launchAfterDeletion(30.1)).toEqual({ hasRecord: false, hasFiles: false });
+  });
+});
+
+describe('purging the shots of a time-lapse', () => {
+  async function purgeShots(sessionIds, timeLapseFields = {}) {
+    const runtime = await startTestRuntime();
+    const { store } = runtime;
+    const timeLapse = createSeries(2, timeLapseFields);
+    store.setRecord('timeLapses', timeLapse);
+    store.setRecord('regions', createSeriesRegion());
+    for (const index of [0, 1]) {
+      store.setRecord('sessions', createShotSession(timeLapse, index, 100, { deletedAt: createTimestamp() }));
+    }
+    await purgeSessions(runtime, sessionIds);
+    return {
+      timeLapseCount: store.listRecords('timeLapses').length,
+      regionCount: store.listRecords('regions').length,
+    };
+  }
+
+  it('removes it and its regions with the last shot', async () => {
+    expect(await purgeShots(['shot-0', 'shot-1'])).toEqual({ timeLapseCount: 0, regionCount: 0 });
+  });
+
+  it('keeps it while a shot can be restored', async () => {
+    expect(await purgeShots(['shot-0'])).toEqual({ timeLapseCount: 1, regionCount: 1 });
+  });
+
+  it('keeps it while it runs', async () => {
+    expect(await purgeShots(['shot-0', 'shot-1'], { state: 'running' })).toEqual({
+      timeLapseCount: 1,
+      regionCount: 1,
+    });
   });
 });

@@ -2,6 +2,7 @@ import { createTimestamp } from '../../domain/dateTime';
 import type { Session } from '../../domain/records/session';
 import { DELETED_SESSIONS_KEY } from '../../store/schema';
 import { deleteSessionRecords } from '../../store/sessionRecords';
+import { deleteEmptyTimeLapse } from '../../store/timeLapseRecords';
 import type { WorkflowContext } from '../context';
 import type { ProcessingQueue } from '../processing/ProcessingQueue';
 import { getSessionDirectory } from '../storagePaths';
@@ -33,6 +34,9 @@ export async function purgeSessions(
     await processing.waitForSession(id);
     await services.fileSystem.remove(getSessionDirectory(id));
     deleteSessionRecords(store, session);
+    // A shot that Stop discards was never in Recently deleted, and its time-lapse stays.
+    if (session.timeLapseId !== null && session.deletedAt !== null)
+      deleteEmptyTimeLapse(store, session.timeLapseId);
   }
   await store.flushChanges();
 }
