@@ -55,3 +55,22 @@ test('a running time-lapse is one row in Sessions after a relaunch and leads bac
   await page.getByRole('button', { name: 'Show progress' }).tap();
   await expect(page.getByRole('timer')).toContainText(/Next shot in5\d:\d\d/);
 });
+
+test('deleting a running time-lapse moves its sessions to Recently deleted and removes its row', async ({
+  app,
+  page,
+}) => {
+  await app.open({ camera: { frameSize: 'tiny' } });
+  await openTimeLapseSetup(page);
+  await fillSchedule(page, { hours: '1' });
+  await page.getByRole('button', { name: 'Start', exact: true }).tap();
+  await page.getByLabel('Completed: 1 of 3').waitFor();
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await page.getByRole('button', { name: 'Actions for Time-lapse 1' }).tap();
+  await page.getByRole('menuitem', { name: 'Delete' }).tap();
+  await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+
+  await expect(page.getByRole('button', { name: /^Recently deleted/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Time-lapse 1,/ })).toBeHidden();
+});
