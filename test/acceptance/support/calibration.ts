@@ -4,7 +4,7 @@ import type { Point } from '../../../src/domain/geometry';
 import type { AnalysisPage } from './AnalysisPage';
 import { getButton } from './locators';
 
-/** Even surfaces of the office scene at 1152×1536, from dark to bright. */
+/** Positions in the office scene at 1152×1536. The pillar is even, so one pixel reads like a spot. */
 export const SPOTS = {
   tealWall: { x: 200, y: 420 },
   pillar: { x: 770, y: 560 },
