@@ -4,17 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { useRuntime } from '../../components/RuntimeContext';
 import { isSessionReady } from '../../domain/records/session';
+import { isTimeLapseActive, type TimeLapse } from '../../domain/records/timeLapse';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { spacing } from '../../ui/tokens';
 
-export function DetailActions({
-  timeLapseId,
-  isDisabled,
-}: {
-  timeLapseId: string;
-  isDisabled: boolean;
-}): ReactElement {
+interface DetailActionsProps {
+  timeLapse: TimeLapse;
+  hasReadySession: boolean;
+}
+
+export function DetailActions({ timeLapse, hasReadySession }: DetailActionsProps): ReactElement {
+  const timeLapseId = timeLapse.id;
   const { store } = useRuntime();
   const navigation = useNavigation();
 
@@ -23,7 +24,7 @@ export function DetailActions({
     navigation.navigate('Export', { sessionIds: sessions.map((session) => session.id) });
   }
 
-  const sharedProps = { isDisabled, style: styles.button };
+  const sharedProps = { isDisabled: !hasReadySession, style: styles.button };
   return (
     <Row isWrapping>
       <Button
@@ -36,7 +37,8 @@ export function DetailActions({
       <Button
         label="Analyze"
         onPress={() => navigation.navigate('TimeLapseAnalysis', { timeLapseId })}
-        {...sharedProps}
+        isDisabled={!hasReadySession && !isTimeLapseActive(timeLapse)}
+        style={styles.button}
       />
     </Row>
   );

@@ -45,7 +45,7 @@ export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLa
         />
       </ScreenColumn>
       <ScreenFooter>
-        <DetailActions timeLapseId={timeLapseId} isDisabled={summary.readyCount === 0} />
+        <DetailActions timeLapse={timeLapse} hasReadySession={summary.readyCount > 0} />
       </ScreenFooter>
     </Screen>
   );

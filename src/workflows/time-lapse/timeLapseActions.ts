@@ -1,5 +1,6 @@
 import { createShotName } from '../../domain/defaultNames';
 import type { RecordStore } from '../../store/RecordStore';
+import { deleteEmptyTimeLapse } from '../../store/timeLapseRecords';
 import { deleteSessions } from '../sessions/sessionActions';
 import type { TimeLapseRunner } from './TimeLapseRunner';
 
@@ -24,7 +25,5 @@ export async function deleteTimeLapse(
 ): Promise<void> {
   await timeLapseRunner.stopTimeLapse(id);
   deleteSessions(store, store.listIndexedIds('sessionsByList', id));
-  if (!store.listRecords('sessions').some(({ timeLapseId }) => timeLapseId === id)) {
-    store.deleteRecord('timeLapses', id);
-  }
+  deleteEmptyTimeLapse(store, id);
 }
