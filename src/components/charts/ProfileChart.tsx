@@ -7,8 +7,8 @@ import { getScaleColor, getScaleLuminance, getScalePosition, type ColorScale } f
 import { COVERAGE_LABELS } from '../../domain/describeStatistics';
 import { formatCompact, formatLuminance, formatNumber } from '../../domain/formatNumber';
 import type { Locale } from '../../domain/locale';
-import { decodeLuminance } from '../../domain/luminanceCode';
 import { createPaddedAxis, getLuminanceTicks } from '../../domain/luminanceAxis';
+import { decodeLuminance } from '../../domain/luminanceCode';
 import type { ProfileSample } from '../../domain/measurement';
 import { downsampleProfile, findProfileSample } from '../../domain/profile';
 import { getAdjustableProps } from '../../ui/adjustable';

@@ -1,4 +1,12 @@
-import { useImperativeHandle, useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -7,9 +15,11 @@ import type { ColorScale } from '../../domain/colorScale';
 import type { Point, Size } from '../../domain/geometry';
 import { encodeLuminance } from '../../domain/luminanceCode';
 import type { MapMode } from '../../domain/records/mapSettings';
+import type { StoragePath } from '../../services/fileSystem';
 import { LoadingView } from '../../ui/LoadingView';
 import { spacing } from '../../ui/tokens';
 import { useLayoutSize } from '../../ui/useLayoutSize';
+import { useStableCallback } from '../../ui/useStableCallback';
 import { FailureBanner } from '../FailureBanner';
 import { ImageFrame } from './ImageFrame';
 import { MapCanvas } from './MapCanvas';
@@ -48,6 +58,8 @@ interface LuminanceMapProps {
   onTap?: (pixel: Point) => void;
   /** Calls `onTap` without waiting to rule out a double tap. For taps that create nothing. */
   isTapImmediate?: boolean;
+  /** Called with `source.luminancePath` before the first paint of its overview, or when that fails to load. */
+  onTextureSettled?: (path: StoragePath) => void;
   /** Overlays in image coordinates: `MapAnchor`, `MapHandle`, `ShapeHandles` and `ShapeLabel`. */
   children?: ReactNode;
   ref?: Ref<LuminanceMapRef>;
@@ -74,6 +86,7 @@ function MeasuredMap({
   outlines = [],
   onTap,
   isTapImmediate = false,
+  onTextureSettled,
   children,
   ref,
   mapSize,
@@ -97,7 +110,17 @@ function MeasuredMap({
   const highlightCode =
     highlightThresholdCdm2 === undefined ? undefined : encodeLuminance(highlightThresholdCdm2 / factorK);
   const isToneMapped = mode === 'original' && highlightCode === undefined;
-  const { textures, error, retry } = useMapTextures(source, isToneMapped, settledViewport, mapSize);
+  const { textures, isSettled, error, retry } = useMapTextures(
+    source,
+    isToneMapped,
+    settledViewport,
+    mapSize,
+  );
+
+  const reportTextureSettled = useStableCallback((path: StoragePath) => onTextureSettled?.(path));
+  useLayoutEffect(() => {
+    if (isSettled) reportTextureSettled(source.luminancePath);
+  }, [isSettled, source.luminancePath, reportTextureSettled]);
 
   const dragPoint = useSharedValue({ x: 0, y: 0 });
   const [isDragging, setIsDragging] = useState(false);

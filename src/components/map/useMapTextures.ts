@@ -27,6 +27,8 @@ export interface MapTexture {
 interface MapTextures {
   /** In drawing order: the overview, then the crop. Empty while the first overview loads. */
   textures: MapTexture[];
+  /** True once the overview of the current source has loaded or failed. */
+  isSettled: boolean;
   error: Error | null;
   retry: () => void;
 }
@@ -110,6 +112,7 @@ export function useMapTextures(
     textures: [overview.data, isCropUsable ? crop.data : undefined].filter(
       (texture) => texture !== undefined,
     ),
+    isSettled: !overview.isPending && !overview.isPlaceholderData,
     error: overview.error ?? crop.error,
     retry: () => void (overview.error ? overview : crop).refetch(),
   };

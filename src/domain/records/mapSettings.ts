@@ -34,10 +34,13 @@ const DEFAULT_GLARE_SETTINGS: GlareSettings = {
 };
 
 export const mapSettingsSchema = z.object({
-  /** The session's id. */
+  /** The id of the session or time-lapse. */
   id: idSchema,
   scale: scaleTypeSchema,
-  /** Uncalibrated limits, so that they follow the calibration. Null selects the 1st to 99th percentile. */
+  /**
+   * A session's limits are uncalibrated, so that they follow the calibration; a time-lapse's are in displayed units.
+   * Null selects the 1st to 99th percentile.
+   */
   range: luminanceRangeSchema.nullable(),
   ramp: rampSchema,
   mode: mapModeSchema,
@@ -62,10 +65,10 @@ export function createMapSettings(id: string, settings: Settings): MapSettings {
 /** Returns the scale that the screen and the exports show. */
 export function resolveColorScale(
   { ramp, scale, range }: MapSettings,
-  summary: ImageSummary,
+  percentiles: Pick<ImageSummary, 'percentile1' | 'percentile99'>,
   factorK: number,
 ): ColorScale {
-  const { min, max } = range ?? getDefaultRange(summary);
+  const { min, max } = range ?? getDefaultRange(percentiles);
   return { ramp, scale, min: min * factorK, max: max * factorK };
 }
 

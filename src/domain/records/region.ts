@@ -12,6 +12,8 @@ export const regionSchema = shapeSchema.extend({
   createdAt: timestampSchema,
   /** Uncalibrated; apply `scaleStatistics` before showing them. */
   stats: statisticsSchema,
+  /** Set on a time-lapse's region, whose `sessionId` is the time-lapse's id: it applies only to shots of this size. */
+  imageSize: z.object({ width: z.int(), height: z.int() }).optional(),
 });
 export type Region = z.infer<typeof regionSchema>;
 

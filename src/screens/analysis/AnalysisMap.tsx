@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LuminanceMap, type LuminanceMapRef } from '../../components/map/LuminanceMap';
 import { getSessionMapSource } from '../../components/map/mapSource';
+import { listOutlines, RegionOverlays } from '../../components/regions/RegionOverlays';
 import { useLocale } from '../../components/RuntimeContext';
 import { formatCompact } from '../../domain/formatNumber';
 import type { MapMode } from '../../domain/records/mapSettings';
@@ -13,8 +14,7 @@ import { colors, radii, spacing } from '../../ui/tokens';
 import { GlareMarkers } from './glare/GlareSourceList';
 import { MaximumMarker } from './MaximumMarker';
 import { Readout } from './Readout';
-import { listOutlines, RegionOverlays } from './regions/RegionOverlays';
-import { isShapeTool } from './ToolBar';
+import { isShapeTool } from './tools';
 import type { WorkspaceState } from './useWorkspace';
 
 const MODE_OPTIONS: { value: MapMode; label: string }[] = [

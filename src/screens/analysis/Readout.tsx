@@ -5,13 +5,13 @@ import { MapAnchor } from '../../components/map/MapAnchor';
 import { useMapContext } from '../../components/map/MapContext';
 import { MapHandle } from '../../components/map/MapHandle';
 import { SpotMarker } from '../../components/map/SpotMarker';
+import { useMeasurement } from '../../components/regions/useMeasurement';
 import { useLocale } from '../../components/RuntimeContext';
 import { COVERAGE_LABELS, formatStatistic, getPixelCoverage } from '../../domain/describeStatistics';
 import type { Point } from '../../domain/geometry';
 import { createPointShape } from '../../domain/shapes';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
-import { useMeasurement } from './useMeasurement';
 import type { SessionView } from './useSessionView';
 
 const CALLOUT_GAP = 22;

@@ -7,19 +7,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FailureBanner } from '../../components/FailureBanner';
+import type { RegionEditor } from '../../components/regions/useRegionEditor';
 import { useLocale } from '../../components/RuntimeContext';
+import { ScalePanel } from '../../components/scale/ScalePanel';
+import { PanelLink } from '../../components/tools/PanelLink';
 import { formatLuminance } from '../../domain/formatNumber';
 import type { Histogram } from '../../domain/measurement';
 import type { Region } from '../../domain/records/region';
 import { Banner } from '../../ui/Banner';
 import { spacing } from '../../ui/tokens';
+import { CoveragePanel } from './CoveragePanel';
 import { GlarePanel } from './glare/GlarePanel';
-import { PanelLink } from './PanelLink';
 import { RegionList } from './regions/RegionList';
 import { RegionPanel } from './regions/RegionPanel';
-import type { RegionEditor } from './regions/useRegionEditor';
-import { CoveragePanel } from './scale/CoveragePanel';
-import { ScalePanel } from './scale/ScalePanel';
 import type { WorkspaceState } from './useWorkspace';
 
 interface ToolPanelProps {

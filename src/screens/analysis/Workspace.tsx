@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LuminanceMapRef } from '../../components/map/LuminanceMap';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ToolBar } from '../../components/tools/ToolBar';
+import { getSheetHeights, OPEN_INDEX, SidePanel, ToolSheet } from '../../components/tools/ToolSheet';
 import type { Histogram } from '../../domain/measurement';
 import type { ReadySession } from '../../domain/records/session';
 import { IconButton } from '../../ui/IconButton';
@@ -14,9 +16,8 @@ import { Screen } from '../../ui/Screen';
 import { layout } from '../../ui/Stack';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { AnalysisMap } from './AnalysisMap';
-import { ToolBar } from './ToolBar';
 import { ToolPanel } from './ToolPanel';
-import { getSheetHeights, OPEN_INDEX, SidePanel, ToolSheet } from './ToolSheet';
+import { TOOLS } from './tools';
 import { useWorkspace } from './useWorkspace';
 import { WorkspaceDialog } from './WorkspaceDialog';
 
@@ -45,7 +46,7 @@ export function Workspace({ session, histogram }: WorkspaceProps): ReactElement 
 
   const sheetHeights = useMemo(() => getSheetHeights(height - top, bottom), [height, top, bottom]);
   const panelProps = {
-    toolBar: <ToolBar tool={tool} onSelect={workspace.selectTool} />,
+    toolBar: <ToolBar options={TOOLS} tool={tool} onSelect={workspace.selectTool} />,
     contentKey: workspace.isListOpen ? 'list' : tool,
     children: (
       <ToolPanel

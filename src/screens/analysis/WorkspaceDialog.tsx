@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { RenameDialog } from '../../components/RenameDialog';
 import { useRuntime } from '../../components/RuntimeContext';
+import { RangeDialog } from '../../components/scale/RangeDialog';
 import { IlluminanceDialog } from './glare/IlluminanceDialog';
 import { ThresholdDialog } from './glare/ThresholdDialog';
-import { RangeDialog } from './scale/RangeDialog';
 import type { WorkspaceState } from './useWorkspace';
 
 /** All typing happens in dialogs, which stay above the keyboard in both orientations. */

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { useRegionEditor, type RegionEditor } from '../../components/regions/useRegionEditor';
 import type { RangeLimit } from '../../domain/displayRange';
 import type { Point } from '../../domain/geometry';
 import type { Region } from '../../domain/records/region';
 import type { ReadySession } from '../../domain/records/session';
 import { useGlare, type Glare } from './glare/useGlare';
-import { useRegionEditor, type RegionEditor } from './regions/useRegionEditor';
-import { isShapeTool, type Tool } from './ToolBar';
+import { isShapeTool, type Tool } from './tools';
 import { useSessionView, type SessionView } from './useSessionView';
 
 export type OpenDialog =
@@ -52,7 +52,10 @@ export function useWorkspace(
   const [readout, setReadout] = useState<WorkspaceState['readout']>(null);
   const [source, setSource] = useState<{ index: number; thresholdCdm2: number } | null>(null);
   const view = useSessionView(session);
-  const editor = useRegionEditor(view, isShapeTool(tool) ? tool : 'point');
+  const editor = useRegionEditor(
+    { ownerId: session.id, image: view.image, regions: view.regions },
+    isShapeTool(tool) ? tool : 'point',
+  );
   const glare = useGlare(view, tool === 'glare');
 
   function showTool(nextTool: Tool): void {

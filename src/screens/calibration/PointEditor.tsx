@@ -21,7 +21,7 @@ import { ToggleRow } from '../../ui/ToggleRow';
 import { spacing } from '../../ui/tokens';
 import { saveCalibrationPoint } from '../../workflows/calibration/calibrationActions';
 import { getHdrImage } from '../../workflows/storagePaths';
-import { useMeasurement } from '../analysis/useMeasurement';
+import { useMeasurement } from '../../components/regions/useMeasurement';
 import { SpotSizeControl } from './SpotSizeControl';
 import type { PointDraft } from './usePointDraft';
 

@@ -1,5 +1,5 @@
-import type { Shape } from '../../domain/geometry';
 import { createTimestamp } from '../../domain/dateTime';
+import type { Shape, Size } from '../../domain/geometry';
 import type { Statistics } from '../../domain/measurement';
 import { createId } from '../../domain/records/id';
 import { createRegionName, type Region } from '../../domain/records/region';
@@ -13,9 +13,23 @@ export interface DeletedRegion {
 }
 
 /** Stores a measured shape under the next free name. `stats` are uncalibrated. */
-export function addRegion(store: RecordStore, sessionId: string, shape: Shape, stats: Statistics): Region {
+export function addRegion(
+  store: RecordStore,
+  sessionId: string,
+  shape: Shape,
+  stats: Statistics,
+  imageSize?: Size,
+): Region {
   const name = createRegionName(shape.type, store.listIndexedRecords('regionsBySession', sessionId));
-  const region = { ...shape, id: createId(), sessionId, name, createdAt: createTimestamp(), stats };
+  const region = {
+    ...shape,
+    id: createId(),
+    sessionId,
+    name,
+    createdAt: createTimestamp(),
+    stats,
+    ...(imageSize && { imageSize }),
+  };
   store.setRecord('regions', region);
   return region;
 }

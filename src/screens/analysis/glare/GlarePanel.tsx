@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FailureBanner } from '../../../components/FailureBanner';
 import { useLocale } from '../../../components/RuntimeContext';
+import { PanelLink } from '../../../components/tools/PanelLink';
 import {
   formatCompact,
   formatExact,
@@ -17,7 +18,6 @@ import { LoadingView } from '../../../ui/LoadingView';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { colors, spacing } from '../../../ui/tokens';
-import { PanelLink } from '../PanelLink';
 import type { SessionView } from '../useSessionView';
 import { GlareRatingView } from './GlareRatingView';
 import { GlareSourceList } from './GlareSourceList';

@@ -7,6 +7,10 @@ import { CalibrationBadge } from '../../../components/CalibrationBadge';
 import { HistogramChart } from '../../../components/charts/HistogramChart';
 import { ProfileChart } from '../../../components/charts/ProfileChart';
 import { FailureBanner } from '../../../components/FailureBanner';
+import { RadiusSlider } from '../../../components/regions/RadiusSlider';
+import { StatisticsGrid } from '../../../components/regions/StatisticsGrid';
+import { useMeasurement } from '../../../components/regions/useMeasurement';
+import type { RegionEditor } from '../../../components/regions/useRegionEditor';
 import { useLocale } from '../../../components/RuntimeContext';
 import { formatRatio } from '../../../domain/describeStatistics';
 import { formatPercent } from '../../../domain/formatNumber';
@@ -17,11 +21,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { layout, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
-import { useMeasurement } from '../useMeasurement';
 import type { SessionView } from '../useSessionView';
-import { RadiusSlider } from './RadiusSlider';
-import { StatisticsGrid } from './StatisticsGrid';
-import type { RegionEditor } from './useRegionEditor';
 
 interface RegionDetailsProps {
   view: SessionView;

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CalibrationBadge } from '../../../components/CalibrationBadge';
 import { useLocale, useRuntime } from '../../../components/RuntimeContext';
+import { SHAPE_ICONS } from '../../../components/tools/ToolBar';
 import { formatRatio, formatStatistic } from '../../../domain/describeStatistics';
 import type { Region } from '../../../domain/records/region';
 import { Button } from '../../../ui/Button';
@@ -17,7 +18,6 @@ import { Text } from '../../../ui/Text';
 import { colors, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { toggleReferenceRegion } from '../../../workflows/regions/regionActions';
-import { TOOL_ICONS } from '../ToolBar';
 import type { SessionView } from '../useSessionView';
 
 interface RegionActions {
@@ -80,7 +80,7 @@ function RegionRow({
         onPress={() => onSelect(region)}
         style={styles.rowButton}
       >
-        <Icon icon={TOOL_ICONS[region.type]} color="secondaryText" />
+        <Icon icon={SHAPE_ICONS[region.type]} color="secondaryText" />
         <View style={layout.fill}>
           <Text numberOfLines={1}>{region.name}</Text>
           <Text variant="footnote" color="secondaryText">

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DraftControls } from '../../../components/map/DraftControls';
+import { RadiusSlider } from '../../../components/regions/RadiusSlider';
+import type { RegionEditor } from '../../../components/regions/useRegionEditor';
 import type { ShapeType } from '../../../domain/geometry';
 import type { Region } from '../../../domain/records/region';
 import { Column } from '../../../ui/Stack';
 import { spacing } from '../../../ui/tokens';
 import type { SessionView } from '../useSessionView';
-import { RadiusSlider } from './RadiusSlider';
 import { RegionDetails } from './RegionDetails';
 import { ShapeIllustration } from './ShapeIllustration';
-import type { RegionEditor } from './useRegionEditor';
 
 interface RegionPanelProps {
   view: SessionView;

@@ -1,10 +1,10 @@
 import { hashKey, keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useServices } from '../../components/RuntimeContext';
 import type { Shape } from '../../domain/geometry';
 import type { Measurement } from '../../domain/measurement';
 import type { HdrEngine, HdrImage } from '../../services/hdrEngine';
+import { useServices } from '../RuntimeContext';
 
 /** A drag measures many shapes that are never needed again. */
 const CACHE_TIME_MS = 5000;

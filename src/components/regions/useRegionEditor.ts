@@ -1,18 +1,18 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useShapeDraft, type ShapeDraft } from '../../../components/map/useShapeDraft';
-import { useRuntime } from '../../../components/RuntimeContext';
-import type { Shape, ShapeType } from '../../../domain/geometry';
-import type { Region } from '../../../domain/records/region';
+import type { Shape, ShapeType, Size } from '../../domain/geometry';
+import type { Region } from '../../domain/records/region';
+import type { HdrImage } from '../../services/hdrEngine';
 import {
   addRegion,
   deleteRegion,
   restoreRegion,
   type DeletedRegion,
-} from '../../../workflows/regions/regionActions';
-import { createMeasurementQuery } from '../useMeasurement';
-import type { SessionView } from '../useSessionView';
+} from '../../workflows/regions/regionActions';
+import { useShapeDraft, type ShapeDraft } from '../map/useShapeDraft';
+import { useRuntime } from '../RuntimeContext';
+import { createMeasurementQuery } from './useMeasurement';
 
 const DEFAULT_RADIUS_PX = 10;
 
@@ -20,6 +20,16 @@ const DEFAULT_RADIUS_PX = 10;
 interface ShapeChange {
   regionId: string | null;
   shape: Shape;
+}
+
+interface RegionOwner {
+  /** The id of the session or time-lapse. */
+  ownerId: string;
+  /** The image that a region's stored statistics are measured on. */
+  image: HdrImage;
+  regions: Region[];
+  /** Stored with each new region of a time-lapse. */
+  imageSize?: Size;
 }
 
 export interface RegionEditor {
@@ -47,7 +57,7 @@ export interface RegionEditor {
   undoRemoval: () => void;
 }
 
-export function useRegionEditor(view: SessionView, shapeType: ShapeType): RegionEditor {
+export function useRegionEditor(owner: RegionOwner, shapeType: ShapeType): RegionEditor {
   const { store, services } = useRuntime();
   const queryClient = useQueryClient();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -61,9 +71,9 @@ export function useRegionEditor(view: SessionView, shapeType: ShapeType): Region
     scope: { id: 'regions' },
     mutationFn: async ({ regionId, shape }: ShapeChange) => {
       const { statistics } = await queryClient.fetchQuery(
-        createMeasurementQuery(services.engine, view.image, shape),
+        createMeasurementQuery(services.engine, owner.image, shape),
       );
-      if (regionId === null) return addRegion(store, view.session.id, shape, statistics).id;
+      if (regionId === null) return addRegion(store, owner.ownerId, shape, statistics, owner.imageSize).id;
       store.updateRecord('regions', regionId, { ...shape, stats: statistics });
       return regionId;
     },
@@ -96,7 +106,7 @@ export function useRegionEditor(view: SessionView, shapeType: ShapeType): Region
     setLastDeleted(null);
   }
 
-  const regions = view.regions.map((region) =>
+  const regions = owner.regions.map((region) =>
     region.id === edit?.regionId ? { ...region, ...edit.shape } : region,
   );
   const unsavedShape = edit?.regionId === null ? edit.shape : null;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_POINT_RADIUS_PX } from '../../../domain/shapes';
-import { Slider } from '../../../ui/Slider';
-import { layout, Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_POINT_RADIUS_PX } from '../../domain/shapes';
+import { Slider } from '../../ui/Slider';
+import { layout, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 
 interface RadiusSliderProps {
   radiusPx: number;

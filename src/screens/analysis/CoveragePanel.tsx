@@ -2,18 +2,18 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Path, Pattern, Rect } from 'react-native-svg';
 
-import { FailureBanner } from '../../../components/FailureBanner';
-import { COVERAGE_COLORS, PATTERN_SIZE } from '../../../components/map/coverageStyles';
-import { useLocale } from '../../../components/RuntimeContext';
-import { COVERAGE_LABELS } from '../../../domain/describeStatistics';
-import { formatPercent } from '../../../domain/formatNumber';
-import { createFrameShape } from '../../../domain/shapes';
-import { Banner } from '../../../ui/Banner';
-import { Column, layout, Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
-import { radii, spacing } from '../../../ui/tokens';
-import { useMeasurement } from '../useMeasurement';
-import type { SessionView } from '../useSessionView';
+import { FailureBanner } from '../../components/FailureBanner';
+import { COVERAGE_COLORS, PATTERN_SIZE } from '../../components/map/coverageStyles';
+import { useMeasurement } from '../../components/regions/useMeasurement';
+import { useLocale } from '../../components/RuntimeContext';
+import { COVERAGE_LABELS } from '../../domain/describeStatistics';
+import { formatPercent } from '../../domain/formatNumber';
+import { createFrameShape } from '../../domain/shapes';
+import { Banner } from '../../ui/Banner';
+import { Column, layout, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/tokens';
+import type { SessionView } from './useSessionView';
 
 type MarkedClass = keyof typeof COVERAGE_COLORS;
 

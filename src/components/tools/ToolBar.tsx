@@ -2,54 +2,62 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import Slash from 'lucide-react-native/icons/slash';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ShapeType } from '../../domain/geometry';
+import { shapeTypeSchema, type ShapeType } from '../../domain/geometry';
 import { SHAPE_LABELS } from '../../domain/records/region';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-export type Tool = 'scale' | ShapeType | 'glare';
-
 export const TOOL_BAR_HEIGHT = 48;
 
-export const TOOL_ICONS: Record<Tool, IconComponent> = {
-  scale: SlidersHorizontal,
+export interface ToolOption<Tool extends string> {
+  value: Tool;
+  label: string;
+  icon: IconComponent;
+}
+
+export const SHAPE_ICONS: Record<ShapeType, IconComponent> = {
   point: Crosshair,
   line: Slash,
   polygon: Pentagon,
-  glare: Sun,
 };
 
-const TOOL_LABELS: Record<Tool, string> = { scale: 'Scale', ...SHAPE_LABELS, glare: 'Glare' };
-const TOOLS: Tool[] = ['scale', 'point', 'line', 'polygon', 'glare'];
+export const SCALE_TOOL: ToolOption<'scale'> = { value: 'scale', label: 'Scale', icon: SlidersHorizontal };
 
-export function isShapeTool(tool: Tool): tool is ShapeType {
-  return tool !== 'scale' && tool !== 'glare';
+export const SHAPE_TOOLS: ToolOption<ShapeType>[] = shapeTypeSchema.options.map((type) => ({
+  value: type,
+  label: SHAPE_LABELS[type],
+  icon: SHAPE_ICONS[type],
+}));
+
+interface ToolBarProps<Tool extends string> {
+  options: ToolOption<Tool>[];
+  tool: Tool;
+  onSelect: (tool: Tool) => void;
 }
 
-export function ToolBar({ tool, onSelect }: { tool: Tool; onSelect: (tool: Tool) => void }): ReactElement {
+export function ToolBar<Tool extends string>({ options, tool, onSelect }: ToolBarProps<Tool>): ReactElement {
   return (
     <View role="tablist" style={styles.bar}>
-      {TOOLS.map((option) => {
-        const isSelected = option === tool;
+      {options.map(({ value, label, icon }) => {
+        const isSelected = value === tool;
         const color = isSelected ? 'accent' : 'text';
         return (
           <Touchable
-            key={option}
+            key={value}
             role="tab"
             aria-selected={isSelected}
-            accessibilityLabel={TOOL_LABELS[option]}
-            onPress={() => onSelect(option)}
+            accessibilityLabel={label}
+            onPress={() => onSelect(value)}
             style={[styles.tool, isSelected && styles.selectedTool]}
           >
-            <Icon icon={TOOL_ICONS[option]} size={17} color={color} />
+            <Icon icon={icon} size={17} color={color} />
             <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {TOOL_LABELS[option]}
+              {label}
             </Text>
           </Touchable>
         );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocale } from '../../../components/RuntimeContext';
-import { formatStatistic, type StatisticName } from '../../../domain/describeStatistics';
-import { formatPercent } from '../../../domain/formatNumber';
-import type { Statistics } from '../../../domain/measurement';
-import { Row } from '../../../ui/Stack';
-import { Stat } from '../../../ui/Stat';
-import { spacing } from '../../../ui/tokens';
+import { formatStatistic, type StatisticName } from '../../domain/describeStatistics';
+import { formatPercent } from '../../domain/formatNumber';
+import type { Statistics } from '../../domain/measurement';
+import { Row } from '../../ui/Stack';
+import { Stat } from '../../ui/Stat';
+import { spacing } from '../../ui/tokens';
+import { useLocale } from '../RuntimeContext';
 
 /** The four main values fit a small phone in the large font up to this many characters in all. */
 const MAX_LARGE_TEXT_LENGTH = 22;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MapAnchor } from '../../../components/map/MapAnchor';
-import type { MapOutline } from '../../../components/map/ShapeOutline';
-import { ShapeHandles, ShapeLabel } from '../../../components/map/ShapeOverlays';
-import type { Region } from '../../../domain/records/region';
-import { interpolatePoint, pickShape } from '../../../domain/shapes';
-import { colors, radii } from '../../../ui/tokens';
+import type { Region } from '../../domain/records/region';
+import { interpolatePoint, pickShape } from '../../domain/shapes';
+import { colors, radii } from '../../ui/tokens';
+import { MapAnchor } from '../map/MapAnchor';
+import type { MapOutline } from '../map/ShapeOutline';
+import { ShapeHandles, ShapeLabel } from '../map/ShapeOverlays';
 import type { RegionEditor } from './useRegionEditor';
 
 export function listOutlines({ regions, selectedRegion, draft, unsavedShape }: RegionEditor): MapOutline[] {

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalibrationBadge } from '../../../components/CalibrationBadge';
-import { RangeControl } from '../../../components/charts/RangeControl';
-import { RampPicker } from '../../../components/RampPicker';
-import { useLocale } from '../../../components/RuntimeContext';
-import { SCALE_TYPE_OPTIONS } from '../../../domain/colorScale';
-import { formatRangeLimit } from '../../../domain/displayRange';
-import { scaleHistogram, type Histogram } from '../../../domain/measurement';
-import { Button } from '../../../ui/Button';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Column, Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE, spacing } from '../../../ui/tokens';
-import type { SessionView } from '../useSessionView';
-import { ValueButton } from '../ValueButton';
+import { SCALE_TYPE_OPTIONS } from '../../domain/colorScale';
+import { formatRangeLimit } from '../../domain/displayRange';
+import { scaleHistogram, type Histogram } from '../../domain/measurement';
+import { Button } from '../../ui/Button';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { CalibrationBadge } from '../CalibrationBadge';
+import { RangeControl } from '../charts/RangeControl';
+import { RampPicker } from '../RampPicker';
+import { useLocale } from '../RuntimeContext';
+import { ValueButton } from '../tools/ValueButton';
+import type { ScaleControls } from './useScaleControls';
 
 interface ScalePanelProps {
-  view: SessionView;
+  view: ScaleControls & { factorK: number; isCalibrated: boolean };
   /** Of the whole image, uncalibrated. */
   histogram: Histogram;
   isCompact: boolean;

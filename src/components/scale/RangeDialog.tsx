@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
-import { NumberField } from '../../../components/NumberField';
-import { useServices } from '../../../components/RuntimeContext';
-import { describeRangeError, formatRangeLimit, type RangeLimit } from '../../../domain/displayRange';
-import { parseNumber } from '../../../domain/parseNumber';
-import { Banner } from '../../../ui/Banner';
-import { Dialog } from '../../../ui/Dialog';
-import { layout, Row } from '../../../ui/Stack';
-import type { SessionView } from '../useSessionView';
+import { describeRangeError, formatRangeLimit, type RangeLimit } from '../../domain/displayRange';
+import { parseNumber } from '../../domain/parseNumber';
+import { Banner } from '../../ui/Banner';
+import { Dialog } from '../../ui/Dialog';
+import { layout, Row } from '../../ui/Stack';
+import { NumberField } from '../NumberField';
+import { useServices } from '../RuntimeContext';
+import type { ScaleControls } from './useScaleControls';
 
 const LIMIT_LABELS: Record<RangeLimit, string> = { min: 'Minimum', max: 'Maximum' };
 
 interface RangeDialogProps {
-  view: SessionView;
+  view: ScaleControls;
   focusedLimit: RangeLimit;
   onClose: () => void;
 }
