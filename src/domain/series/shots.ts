@@ -1,3 +1,4 @@
+import type { ImageSummary } from '../measurement';
 import type { Calibration } from '../records/calibration';
 import { isSessionReady, type ReadySession, type Session } from '../records/session';
 import { isTimeLapseActive, type TimeLapse } from '../records/timeLapse';
@@ -28,6 +29,8 @@ export interface GapShot extends ShotTiming {
 }
 
 export type Shot = ReadyShot | GapShot;
+
+export type Percentiles = Pick<ImageSummary, 'percentile1' | 'percentile99'>;
 
 export function isShotReady(shot: Shot): shot is ReadyShot {
   return shot.status === 'ready';
@@ -77,7 +80,7 @@ export function findNearestShot<Entry extends Shot>(shots: Entry[], timeMs: numb
 }
 
 /** Returns the displayed luminances that span the 1st to 99th percentile of every shot. */
-export function getSeriesPercentiles(shots: ReadyShot[]): { percentile1: number; percentile99: number } {
+export function getSeriesPercentiles(shots: ReadyShot[]): Percentiles {
   return {
     percentile1: Math.min(...shots.map(({ session, factorK }) => session.summary.percentile1 * factorK)),
     percentile99: Math.max(...shots.map(({ session, factorK }) => session.summary.percentile99 * factorK)),

@@ -2,20 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import List from 'lucide-react-native/icons/list';
 import Sparkle from 'lucide-react-native/icons/sparkle';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { FailureBanner } from '../../components/FailureBanner';
-import type { RegionEditor } from '../../components/regions/useRegionEditor';
+import { EditorNotices } from '../../components/regions/EditorNotices';
 import { useLocale } from '../../components/RuntimeContext';
 import { ScalePanel } from '../../components/scale/ScalePanel';
 import { PanelLink } from '../../components/tools/PanelLink';
 import { formatLuminance } from '../../domain/formatNumber';
 import type { Histogram } from '../../domain/measurement';
 import type { Region } from '../../domain/records/region';
-import { Banner } from '../../ui/Banner';
-import { spacing } from '../../ui/tokens';
 import { CoveragePanel } from './CoveragePanel';
 import { GlarePanel } from './glare/GlarePanel';
 import { RegionList } from './regions/RegionList';
@@ -117,30 +112,3 @@ export function ToolPanel({ workspace, histogram, isCompact }: ToolPanelProps): 
     </>
   );
 }
-
-/** A failed measurement with Retry, or the last deletion with Restore. */
-function EditorNotices({ editor }: { editor: RegionEditor }): ReactElement | null {
-  const { saveError, lastDeleted, draft } = editor;
-  if (saveError) {
-    return (
-      <View style={styles.notice}>
-        <FailureBanner error={saveError} onRetry={editor.retrySave} />
-      </View>
-    );
-  }
-  if (!lastDeleted || draft.shape) return null;
-  return (
-    <View style={styles.notice}>
-      <Banner
-        tone="neutral"
-        icon={Trash}
-        message={`“${lastDeleted.region.name}” deleted`}
-        action={{ label: 'Restore', onPress: editor.undoRemoval }}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  notice: { paddingTop: spacing.sm },
-});

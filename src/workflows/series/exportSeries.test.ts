@@ -13,8 +13,14 @@ import {
   SHOT_SIZE,
 } from '../../../test/support/series';
 import { startTestRuntime } from '../../../test/support/startTestRuntime';
-import { BLANK_LEGEND_HEIGHT, renderBlankLegend } from '../../../test/support/transfer';
+import {
+  BLANK_LEGEND_HEIGHT,
+  exportFile,
+  importSelectedFiles,
+  renderBlankLegend,
+} from '../../../test/support/transfer';
 import { getRampColors } from '../../domain/colorScale';
+import { getMapSettings, updateMapSettings } from '../../store/queries';
 import { exportSeries } from './exportSeries';
 
 const timeLapse = createSeries(3, { missedIndexes: [1] });
@@ -86,4 +92,30 @@ it('colors every PNG on the one scale, with the k of its own shot', async () => 
     (name) => `#${images[name].data.toString('hex', 0, 3)}`,
   );
   expect(colors).toEqual([getRampColors('viridis')[10], getRampColors('viridis')[31]]);
+});
+
+describe('an archive of the shots, imported on another phone', () => {
+  async function transferSeries() {
+    const source = await startWithSeries();
+    source.store.setRecord('regions', createSeriesRegion());
+    updateMapSettings(source.store, timeLapse.id, { range: { min: 20, max: 900 } });
+    const archive = await exportFile(source, source.store.listRecords('sessions'), ['sessionZip']);
+    const target = await startTestRuntime();
+    await importSelectedFiles(target, [archive]);
+    const [{ id }] = target.store.listRecords('timeLapses');
+    await target.seriesMeasurer.waitUntilMeasured(id);
+    return { store: target.store, id };
+  }
+
+  it('has its regions measured again', async () => {
+    const { store } = await transferSeries();
+
+    expect(store.listRecords('shotMeasurements')).toHaveLength(2);
+  });
+
+  it('keeps the shared scale', async () => {
+    const { store, id } = await transferSeries();
+
+    expect(getMapSettings(store, id).range).toEqual({ min: 20, max: 900 });
+  });
 });

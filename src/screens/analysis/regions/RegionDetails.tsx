@@ -1,13 +1,11 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalibrationBadge } from '../../../components/CalibrationBadge';
 import { HistogramChart } from '../../../components/charts/HistogramChart';
 import { ProfileChart } from '../../../components/charts/ProfileChart';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { RadiusSlider } from '../../../components/regions/RadiusSlider';
+import { RegionHeader } from '../../../components/regions/RegionHeader';
 import { StatisticsGrid } from '../../../components/regions/StatisticsGrid';
 import { useMeasurement } from '../../../components/regions/useMeasurement';
 import type { RegionEditor } from '../../../components/regions/useRegionEditor';
@@ -17,9 +15,6 @@ import { formatPercent } from '../../../domain/formatNumber';
 import { scaleHistogram } from '../../../domain/measurement';
 import type { Region } from '../../../domain/records/region';
 import { pickShape } from '../../../domain/shapes';
-import { IconButton } from '../../../ui/IconButton';
-import { layout, Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import type { SessionView } from '../useSessionView';
 
@@ -57,31 +52,13 @@ export function RegionDetails({
 
   return (
     <View>
-      <Row style={styles.header}>
-        <View style={layout.fill}>
-          <Text variant="headline" role="heading" numberOfLines={1}>
-            {region.name}
-          </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {['cd/m²', comparison, tooDarkNote].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-        <CalibrationBadge isCalibrated={view.isCalibrated} />
-        <View style={styles.actions}>
-          <IconButton
-            icon={Pencil}
-            color="secondaryText"
-            accessibilityLabel={`Rename ${region.name}`}
-            onPress={onRename}
-          />
-          <IconButton
-            icon={Trash}
-            color="secondaryText"
-            accessibilityLabel={`Delete ${region.name}`}
-            onPress={() => editor.removeRegion(region)}
-          />
-        </View>
-      </Row>
+      <RegionHeader
+        name={region.name}
+        caption={['cd/m²', comparison, tooDarkNote].filter(Boolean).join(' · ')}
+        isCalibrated={view.isCalibrated}
+        onRename={onRename}
+        onDelete={() => editor.removeRegion(region)}
+      />
       <StatisticsGrid
         statistics={statistics}
         factorK={factorK}
@@ -118,8 +95,6 @@ export function RegionDetails({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 48, marginBottom: spacing.xs },
-  actions: { flexDirection: 'row', marginLeft: -spacing.xs, marginRight: -spacing.md },
   chart: { minHeight: 88, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   pointChart: { minHeight: 76, paddingBottom: spacing.xs },
 });

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { DraftControls } from '../../../components/map/DraftControls';
-import { RadiusSlider } from '../../../components/regions/RadiusSlider';
+import { DrawingPanel } from '../../../components/regions/DrawingPanel';
 import type { RegionEditor } from '../../../components/regions/useRegionEditor';
 import type { ShapeType } from '../../../domain/geometry';
 import type { Region } from '../../../domain/records/region';
-import { Column } from '../../../ui/Stack';
-import { spacing } from '../../../ui/tokens';
 import type { SessionView } from '../useSessionView';
 import { RegionDetails } from './RegionDetails';
-import { ShapeIllustration } from './ShapeIllustration';
 
 interface RegionPanelProps {
   view: SessionView;
@@ -22,7 +17,7 @@ interface RegionPanelProps {
 
 /** The panel of the Point, Line and Polygon tools: the selected region, or how to draw one. */
 export function RegionPanel({ shapeType, onRename, ...props }: RegionPanelProps): ReactElement {
-  const { selectedRegion, draft, radiusPx, setRadiusPx } = props.editor;
+  const { selectedRegion } = props.editor;
   if (selectedRegion) {
     return (
       <RegionDetails
@@ -33,16 +28,5 @@ export function RegionPanel({ shapeType, onRename, ...props }: RegionPanelProps)
       />
     );
   }
-  return (
-    <Column style={[styles.instructions, props.isCompact && styles.compactInstructions]}>
-      {!props.isCompact && <ShapeIllustration type={shapeType} />}
-      <DraftControls type={shapeType} draft={draft} />
-      {shapeType === 'point' && <RadiusSlider radiusPx={radiusPx} onChange={setRadiusPx} />}
-    </Column>
-  );
+  return <DrawingPanel editor={props.editor} shapeType={shapeType} isCompact={props.isCompact} />;
 }
-
-const styles = StyleSheet.create({
-  instructions: { minHeight: 224, paddingVertical: spacing.md },
-  compactInstructions: { minHeight: 0 },
-});

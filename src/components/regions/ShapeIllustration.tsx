@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { Point, ShapeType } from '../../../domain/geometry';
-import { colors, radii } from '../../../ui/tokens';
+import type { Point, ShapeType } from '../../domain/geometry';
+import { colors, radii } from '../../ui/tokens';
 
 const VERTICES: Record<ShapeType, Point[]> = {
   point: [{ x: 80, y: 40 }],

@@ -1,0 +1,80 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '../../components/RuntimeContext';
+import { formatSample } from '../../domain/series/describeSeries';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Column, Row } from '../../ui/Stack';
+import { Stat } from '../../ui/Stat';
+import { spacing } from '../../ui/tokens';
+import { ChartCaption } from './ChartCaption';
+import { MeasurementFailure, MeasurementProgress, useMeasurementCounts } from './MeasurementStatus';
+import { PlaybackControls } from './PlaybackControls';
+import { SeriesChart } from './SeriesChart';
+import { TraceLegend } from './TraceLegend';
+import type { SeriesWorkspaceState } from './useSeriesWorkspace';
+
+const CHART_HEIGHT = 112;
+const COMPACT_CHART_HEIGHT = 80;
+
+interface ChartPanelProps {
+  workspace: SeriesWorkspaceState;
+  isCompact: boolean;
+}
+
+export function ChartPanel({ workspace, isCompact }: ChartPanelProps): ReactElement {
+  const locale = useLocale();
+  const { series, playback, scale } = workspace;
+  const { waitingCount, failedCount } = useMeasurementCounts(series);
+  const { index } = playback.shot;
+
+  return (
+    <Column gap="sm">
+      <View>
+        <View style={styles.caption}>
+          {waitingCount > 0 ? (
+            <MeasurementProgress waitingCount={waitingCount} shotCount={series.readyShots.length} />
+          ) : (
+            <ChartCaption series={series} />
+          )}
+        </View>
+        <SeriesChart
+          series={series}
+          shot={playback.shot}
+          scale={scale.colorScale.scale}
+          height={isCompact ? COMPACT_CHART_HEIGHT : CHART_HEIGHT}
+          onSeek={playback.seekToIndex}
+        />
+        <PlaybackControls series={series} playback={playback} />
+      </View>
+      {failedCount > 0 && <MeasurementFailure failedCount={failedCount} />}
+      {series.regions.length > 0 ? (
+        <TraceLegend traces={series.traces} shotIndex={index} onSelect={workspace.selectRegion} />
+      ) : (
+        <Row isSpread isWrapping>
+          <Stat
+            label="Mean of the whole image"
+            value={formatSample(series.traces[0]?.samples[index], locale)}
+            isCompact
+          />
+          <Button
+            label="Add region"
+            icon={Plus}
+            variant="secondary"
+            isCompact
+            onPress={() => workspace.selectTool('polygon')}
+          />
+        </Row>
+      )}
+      {series.warnings.map((warning) => (
+        <Banner key={warning} message={warning} />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { minHeight: 32, paddingBottom: spacing.xs, justifyContent: 'center' },
+});

@@ -1,0 +1,85 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+
+import { RenameDialog } from '../../components/RenameDialog';
+import { useRuntime } from '../../components/RuntimeContext';
+import { RangeDialog } from '../../components/scale/RangeDialog';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SCALE_TOOL, SHAPE_TOOLS, ToolBar, type ToolOption } from '../../components/tools/ToolBar';
+import { ToolLayout, useToolLayout } from '../../components/tools/ToolLayout';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { ChartPanel } from './ChartPanel';
+import { SeriesExportDialog } from './SeriesExportDialog';
+import { SeriesMap } from './SeriesMap';
+import { SeriesRegionPanel } from './SeriesRegionPanel';
+import { SeriesScalePanel } from './SeriesScalePanel';
+import type { Series } from './useSeries';
+import { useSeriesWorkspace, type SeriesTool, type SeriesWorkspaceState } from './useSeriesWorkspace';
+
+const TOOLS: ToolOption<SeriesTool>[] = [
+  { value: 'chart', label: 'Chart', icon: ChartLine },
+  SCALE_TOOL,
+  ...SHAPE_TOOLS,
+];
+
+/** `series` must have a ready shot. */
+export function SeriesWorkspace({ series }: { series: Series }): ReactElement {
+  const toolLayout = useToolLayout();
+  const workspace = useSeriesWorkspace(series, toolLayout.openSheet);
+  const { tool } = workspace;
+
+  function openExport(): void {
+    workspace.playback.pause();
+    workspace.setDialog({ type: 'export' });
+  }
+
+  return (
+    <Screen>
+      <ToolLayout
+        state={toolLayout}
+        toolBar={<ToolBar options={TOOLS} tool={tool} onSelect={workspace.selectTool} />}
+        panel={<ToolPanel workspace={workspace} isCompact={toolLayout.isCompact} />}
+        panelKey={tool}
+      >
+        <ScreenHeader title={series.timeLapse.name}>
+          <IconButton icon={Share} accessibilityLabel="Export series" onPress={openExport} />
+        </ScreenHeader>
+        <SeriesMap workspace={workspace} bottomInset={toolLayout.bottomInset} />
+      </ToolLayout>
+      <WorkspaceDialog workspace={workspace} />
+    </Screen>
+  );
+}
+
+function ToolPanel(props: { workspace: SeriesWorkspaceState; isCompact: boolean }): ReactElement {
+  const { tool } = props.workspace;
+  if (tool === 'chart') return <ChartPanel {...props} />;
+  if (tool === 'scale') return <SeriesScalePanel {...props} />;
+  return <SeriesRegionPanel {...props} shapeType={tool} />;
+}
+
+function WorkspaceDialog({ workspace }: { workspace: SeriesWorkspaceState }): ReactElement | null {
+  const { store } = useRuntime();
+  const { series, scale, dialog, setDialog } = workspace;
+  const closeDialog = (): void => setDialog(null);
+
+  switch (dialog?.type) {
+    case 'range':
+      return <RangeDialog view={scale} focusedLimit={dialog.limit} onClose={closeDialog} />;
+    case 'export':
+      return <SeriesExportDialog series={series} colorScale={scale.colorScale} onClose={closeDialog} />;
+    case 'rename':
+      return (
+        <RenameDialog
+          title="Rename region"
+          initialName={dialog.region.name}
+          onSave={(name) => store.updateRecord('regions', dialog.region.id, { name })}
+          onClose={closeDialog}
+        />
+      );
+    default:
+      return null;
+  }
+}
