@@ -256,3 +256,17 @@ test('glare highlights a source on the line of sight and rates it from a lux rea
   await expect.poll(() => analysis.readColor(inside)).toBe('#ffb547');
   expect(await analysis.readColor(await analysis.getPosition({ x: 100, y: 128 }))).toMatch(/^#(..)\1\1$/);
 });
+
+test('Brightest pixel reads the maximum and lowers the sheet to show it', async ({ app, page, touch }) => {
+  const analysis = await openScene(app, touch, SIZE, ({ x, y }) => (x === 40 && y === 250 ? 1437 : 89.8));
+  await analysis.dragSheet(-300);
+
+  await page.getByRole('button', { name: 'Brightest pixel: 1,440 cd/m²' }).tap();
+
+  await expect(page.getByLabel('Pixel 40, 250')).toBeVisible();
+  await expect(analysis.readout).toHaveAccessibleName('1,440 cd/m², estimated');
+  await expect(page.getByRole('slider', { name: 'Tool panel' })).toHaveAttribute(
+    'aria-valuetext',
+    'Half open',
+  );
+});

@@ -60,9 +60,10 @@ test('picker, loading and load failure', async ({ app, page, saveScreenshot }) =
 
 test('scale and readout', async ({ app, page, touch, saveScreenshot }) => {
   const { analysis } = await openAnalysis(app, touch, { calibrationId: 'calibration' });
-  await analysis.tapPixels({ x: 885, y: 560 });
+  await analysis.tapPixels({ x: 900, y: 720 });
   await expect(analysis.readout).toBeVisible();
   await saveScreenshot('analysis-readout', ['small', 'landscape']);
+  await analysis.waitForSheet();
 
   await analysis.enterRange('0', '5000');
   await saveScreenshot('analysis-invalid-range', ['small']);
@@ -116,6 +117,7 @@ test('regions', async ({ app, page, touch, saveScreenshot }) => {
   await tapButton(page, 'Close outline');
   await analysis.renameRegion('Window');
   await saveScreenshot('analysis-polygon', ['small', 'landscape']);
+  await analysis.waitForSheet();
 
   const corner = await analysis.getPosition(WINDOW_CORNERS[3]!);
   await touch.press(corner);
@@ -129,6 +131,7 @@ test('regions', async ({ app, page, touch, saveScreenshot }) => {
   await analysis.tapPixels({ x: 720, y: 640 });
   await touch.tap(await getPointInside(page.getByRole('slider', { name: 'Luminance profile' }), 0.7, 0.3));
   await saveScreenshot('analysis-line', ['small', 'landscape']);
+  await analysis.waitForSheet();
 
   await tapButton(page, /^Saved regions/);
   await tapButton(page, 'Actions for Screen');
@@ -143,6 +146,7 @@ test('glare', async ({ app, page, touch, saveScreenshot }) => {
   await saveScreenshot('analysis-glare-no-reading');
   await analysis.enterIlluminance('2400');
   await saveScreenshot('analysis-glare', ['small', 'landscape']);
+  await analysis.waitForSheet();
   await analysis.dragSheet(-300);
   await saveScreenshot('analysis-glare-sources');
   await tapButton(page, /^Threshold/);

@@ -19,7 +19,7 @@ import { colors } from '../../ui/tokens';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { useLocale } from '../RuntimeContext';
 
-const HEIGHT = 62;
+const HEIGHT = 60;
 const MAX_TICK_COUNT = 3;
 const TICK_LABEL_HEIGHT = 16;
 const COLUMN_COUNT = 200;

@@ -10,8 +10,8 @@ import { useMapContext } from './MapContext';
 import { MapScene, type SceneContent } from './MapScene';
 import { useImageDisposal } from './useImageDisposal';
 
-/** The coverage mode's gray scale spans this ratio below the display maximum. */
-const GRAY_CONTRAST_RATIO = 1000;
+/** The gray image behind coverage and highlights spans the display range, up to this ratio. */
+const MAX_GRAY_RATIO = 100_000;
 
 interface MapCanvasProps extends Omit<SceneContent, 'colorTableImage' | 'grayCodes'> {
   colorScale: ColorScale;
@@ -30,7 +30,10 @@ export function MapCanvas({ colorScale, factorK, ...sceneProps }: MapCanvasProps
   const content: SceneContent = {
     ...sceneProps,
     colorTableImage,
-    grayCodes: [encodeLuminance(max / factorK / GRAY_CONTRAST_RATIO), encodeLuminance(max / factorK)],
+    grayCodes: [
+      encodeLuminance(Math.max(min, max / MAX_GRAY_RATIO) / factorK),
+      encodeLuminance(max / factorK),
+    ],
   };
   // On the default Display P3 surface, Skia would convert the luminance codes as if they were colors.
   return (

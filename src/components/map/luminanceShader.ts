@@ -33,8 +33,8 @@ float3 getCoverageColor(float coverage, float3 gray, float2 position) {
 float3 getColor(float2 position) {
   float3 bytes = floor(float3(luminance.eval(position).rgb) * 255.0 + 0.5);
   float code = bytes.r * 256.0 + bytes.g;
-  float level = saturate((code - grayCodes.x) / (grayCodes.y - grayCodes.x));
-  float3 gray = float3(0.06 + 0.7 * level * level);
+  float level = saturate((code - grayCodes.x) / max(grayCodes.y - grayCodes.x, 1.0));
+  float3 gray = float3(0.08 + 0.68 * level * level);
   if (highlightCode >= 0.0) return code > highlightCode ? highlightColor.rgb : gray * 0.85;
   if (isCoverage > 0.5) return getCoverageColor(bytes.b, gray, position);
   return colorTable.eval(bytes.gr + 0.5).rgb;

@@ -26,11 +26,11 @@ export function RegionHeader({
 }: RegionHeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
-      <View style={layout.fill}>
-        <Text variant="headline" role="heading" numberOfLines={1}>
+      <View style={styles.title}>
+        <Text variant="headline" role="heading" numberOfLines={1} style={layout.shrink}>
           {name}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text variant="footnote" color="secondaryText" numberOfLines={2} style={layout.shrink}>
           {caption}
         </Text>
       </View>
@@ -55,5 +55,6 @@ export function RegionHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 48 },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   actions: { flexDirection: 'row', marginLeft: -spacing.xs, marginRight: -spacing.md },
 });

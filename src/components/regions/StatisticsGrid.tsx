@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatStatistic, type StatisticName } from '../../domain/describeStatistics';
 import { formatPercent } from '../../domain/formatNumber';
 import type { Statistics } from '../../domain/measurement';
-import { Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Stat } from '../../ui/Stat';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useLocale } from '../RuntimeContext';
 
@@ -22,39 +23,61 @@ interface StatisticsGridProps {
 export function StatisticsGrid({ statistics, factorK, meanLabel }: StatisticsGridProps): ReactElement {
   const locale = useLocale();
   const format = (name: StatisticName): string => formatStatistic(statistics, name, factorK, locale);
-  const { clippedFraction } = statistics;
-  const columns = [
-    {
-      label: meanLabel,
-      value: format('mean'),
-      detail: { label: 'Std. dev.', value: format('standardDeviation') },
-    },
-    {
-      label: 'Median',
-      value: format('median'),
-      detail: {
-        label: 'Clipped',
-        value: formatPercent(clippedFraction, locale),
-        color: clippedFraction > 0 ? ('danger' as const) : undefined,
-      },
-    },
-    { label: 'Min', value: format('min'), detail: { label: '5th pct.', value: format('percentile5') } },
-    { label: 'Max', value: format('max'), detail: { label: '95th pct.', value: format('percentile95') } },
+  const { clippedFraction, tooDarkFraction } = statistics;
+  const mainValues = [
+    { label: meanLabel, value: format('mean') },
+    { label: 'Median', value: format('median') },
+    { label: 'Min', value: format('min') },
+    { label: 'Max', value: format('max') },
   ];
-  const isCompact = columns.map(({ value }) => value).join('').length > MAX_LARGE_TEXT_LENGTH;
+  const isCompact = mainValues.map(({ value }) => value).join('').length > MAX_LARGE_TEXT_LENGTH;
 
   return (
-    <Row isSpread isWrapping>
-      {columns.map(({ label, value, detail }) => (
-        <View key={label} style={styles.column}>
-          <Stat label={label} value={value} isCompact={isCompact} />
-          <Stat {...detail} isCompact />
-        </View>
-      ))}
+    <Column gap="sm">
+      <Row isSpread isWrapping>
+        {mainValues.map(({ label, value }) => (
+          <Stat key={label} label={label} value={value} isCompact={isCompact} />
+        ))}
+      </Row>
+      <Row isWrapping style={styles.details}>
+        <Detail label="Std. dev." value={format('standardDeviation')} />
+        <Detail label="5th pct." value={format('percentile5')} />
+        <Detail label="95th pct." value={format('percentile95')} />
+        <Detail
+          label="Clipped"
+          value={formatPercent(clippedFraction, locale)}
+          isWarning={clippedFraction > 0}
+        />
+        {tooDarkFraction > 0 && (
+          <Detail label="Too dark" value={formatPercent(tooDarkFraction, locale)} isWarning />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+function Detail({
+  label,
+  value,
+  isWarning,
+}: {
+  label: string;
+  value: string;
+  isWarning?: boolean;
+}): ReactElement {
+  return (
+    <Row gap="xs" accessible aria-label={`${label}: ${value}`} style={styles.detail}>
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
+      <Text variant="badge" color={isWarning ? 'danger' : 'text'}>
+        {value}
+      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.xs },
+  details: { columnGap: 0, rowGap: 2 },
+  detail: { minWidth: '33%', paddingRight: spacing.xs },
 });

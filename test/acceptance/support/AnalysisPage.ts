@@ -86,6 +86,12 @@ export class AnalysisPage {
     await this.page.getByRole('button', { name: 'Save', exact: true }).tap();
   }
 
+  /** Waits until a sheet that a rotation mounted is on screen. Scrolling to it earlier would shift its container. */
+  async waitForSheet() {
+    await expect(this.page.getByRole('tablist')).toBeInViewport({ ratio: 1 });
+    await expect(this.page.getByRole('slider', { name: 'Tool panel' })).toBeInViewport();
+  }
+
   /** Drags the sheet by its handle; a negative distance raises it. */
   async dragSheet(distance: number) {
     const handle = this.page.getByRole('slider', { name: 'Tool panel' });

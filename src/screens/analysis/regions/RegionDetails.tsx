@@ -11,7 +11,6 @@ import { useMeasurement } from '../../../components/regions/useMeasurement';
 import type { RegionEditor } from '../../../components/regions/useRegionEditor';
 import { useLocale } from '../../../components/RuntimeContext';
 import { formatRatio } from '../../../domain/describeStatistics';
-import { formatPercent } from '../../../domain/formatNumber';
 import { scaleHistogram } from '../../../domain/measurement';
 import type { Region } from '../../../domain/records/region';
 import { pickShape } from '../../../domain/shapes';
@@ -42,8 +41,6 @@ export function RegionDetails({
 
   const ratio = reference && formatRatio(statistics, reference.stats, locale);
   const comparison = reference?.id === region.id ? 'reference' : ratio && `${ratio} to ${reference?.name}`;
-  const tooDarkNote =
-    statistics.tooDarkFraction > 0 && `${formatPercent(statistics.tooDarkFraction, locale)} too dark`;
 
   function previewRadius(radiusPx: number): void {
     editor.setRadiusPx(radiusPx);
@@ -54,7 +51,7 @@ export function RegionDetails({
     <View>
       <RegionHeader
         name={region.name}
-        caption={['cd/m²', comparison, tooDarkNote].filter(Boolean).join(' · ')}
+        caption={comparison ? `cd/m² · ${comparison}` : 'cd/m²'}
         isCalibrated={view.isCalibrated}
         onRename={onRename}
         onDelete={() => editor.removeRegion(region)}
@@ -86,7 +83,7 @@ export function RegionDetails({
           <HistogramChart
             histogram={scaleHistogram(data.histogram, factorK)}
             colorScale={colorScale}
-            barHeight={isCompact ? 32 : 46}
+            barHeight={isCompact ? 32 : 44}
           />
         )}
       </View>
@@ -95,6 +92,6 @@ export function RegionDetails({
 }
 
 const styles = StyleSheet.create({
-  chart: { minHeight: 88, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  chart: { minHeight: 88, paddingVertical: spacing.sm },
   pointChart: { minHeight: 76, paddingBottom: spacing.xs },
 });
