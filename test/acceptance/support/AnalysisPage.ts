@@ -6,6 +6,8 @@ import { getPointInside, type TouchPoint, type Touchscreen } from './Touchscreen
 
 /** Longer than the map waits for the second tap of a double tap. */
 const DOUBLE_TAP_TIMEOUT_MS = 400;
+/** A finger that rests this long starts no fling, whose end Chromium would spend the next tap on. */
+const FLING_TIMEOUT_MS = 300;
 
 /** Operates the Analysis screen of a session whose image has `imageSize`. */
 export class AnalysisPage {
@@ -96,7 +98,10 @@ export class AnalysisPage {
   async dragSheet(distance: number) {
     const handle = this.page.getByRole('slider', { name: 'Tool panel' });
     const start = await getPointInside(handle);
-    await this.touch.drag(start, { x: start.x, y: start.y + distance });
+    await this.touch.press(start);
+    await this.touch.move({ x: start.x, y: start.y + distance });
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
+    await this.touch.release();
     await expect(handle).toHaveAttribute('aria-valuetext', distance < 0 ? 'Fully open' : 'Collapsed');
   }
 
