@@ -5,6 +5,7 @@ import { getScanDelayMs } from '../../domain/sync/backoff';
 import type { Unsubscribe } from '../../services/task';
 import { getSettings, updateSettings } from '../../store/queries';
 import type { WorkflowContext } from '../context';
+import { addDeletionListener } from './addDeletionListener';
 import { applyScan, runSyncPass } from './runSyncPass';
 
 /** Edits within this time share one scan. */
@@ -19,7 +20,7 @@ export interface DriveState {
   missingSessionIds: string[];
 }
 
-/** Keeps the cloud drive in step with the store by running one pass at a time. It observes the store. */
+/** Observes the store and mirrors it to the cloud drive, one pass at a time. */
 export class CloudSync {
   readonly state: StoreApi<DriveState> = createStore<DriveState>(() => ({
     accountId: undefined,
@@ -34,7 +35,7 @@ export class CloudSync {
   private timer: { id: ReturnType<typeof setTimeout>; dueAtMs: number } | null = null;
   private unsettledScanCount = 0;
   private approvedRemovalIds: string[] = [];
-  private isQuestionPostponed = false;
+  private isPromptPostponed = false;
   private isDisposed = false;
 
   constructor(context: WorkflowContext) {
@@ -45,11 +46,11 @@ export class CloudSync {
     };
     this.subscriptions = [
       services.appLifecycle.addListener((isActive) => {
-        this.isQuestionPostponed = false;
+        this.isPromptPostponed = false;
         if (isActive) void this.scan();
       }),
+      addDeletionListener(store, (id) => this.recordDeletion(id)),
       store.addRecordListener('sessions', null, (_, id) => {
-        this.requestCloudDeletion(id);
         if (store.getRecord('sessions', id)?.state === 'ready') handleEdit();
       }),
       store.addRecordListener('calibrations', null, handleEdit),
@@ -113,7 +114,7 @@ export class CloudSync {
 
   /** Asks again when the app next returns to the foreground. */
   postponeMissingSessions(): void {
-    this.isQuestionPostponed = true;
+    this.isPromptPostponed = true;
     this.takeMissingSessionIds();
   }
 
@@ -142,14 +143,10 @@ export class CloudSync {
     return missingSessionIds;
   }
 
-  private requestCloudDeletion(sessionId: string): void {
-    const { store } = this.context;
-    if (store.getRecord('sessions', sessionId)?.deletedAt && this.deletesCloudCopy(sessionId)) {
-      // TinyBase discards writes that are made inside a listener.
-      queueMicrotask(() =>
-        store.updateRecord('syncStates', sessionId, { isDeletionRequested: true, isConfirmed: false }),
-      );
-    }
+  /** The cloud copy is deleted only if the confirmation said so at the time of the deletion. */
+  private recordDeletion(sessionId: string): void {
+    const changes = { isDeletionRequested: this.deletesCloudCopy(sessionId), isConfirmed: false };
+    queueMicrotask(() => this.context.store.updateRecord('syncStates', sessionId, changes));
   }
 
   private async checkAccount(): Promise<string | null> {
@@ -173,7 +170,7 @@ export class CloudSync {
 
     try {
       const result = await runSyncPass(this.context, this.approvedRemovalIds.splice(0), signal);
-      const missingSessionIds = this.isQuestionPostponed ? [] : result.missingSessionIds;
+      const missingSessionIds = this.isPromptPostponed ? [] : result.missingSessionIds;
       this.state.setState({ missingSessionIds, scanFailure: null });
       if (result.isSettled || result.hasUploaded) this.unsettledScanCount = 0;
       if (result.isSettled) return;

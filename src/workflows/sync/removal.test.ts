@@ -219,6 +219,37 @@ describe('deleting a session on the phone', () => {
     expect(phone.listCloud()).toEqual([DIRECTORY]);
   });
 
+  it('leaves the cloud copy when a session that was deleted with sync off is purged with sync on', async () => {
+    const phone = await startSyncedPhone();
+    phone.sync.disable();
+    deleteSessions(phone.store, ['a']);
+    await phone.sync.enable();
+    phone.store.updateRecord('sessions', 'a', { isPurging: true });
+    await phone.sync.scan();
+    expect(phone.listCloud()).toEqual([DIRECTORY]);
+  });
+
+  it('leaves the cloud copy of a session that was restored and then deleted with sync off', async () => {
+    const phone = await startSyncedPhone();
+    deleteSessions(phone.store, ['a']);
+    await phone.store.flushChanges();
+    phone.sync.disable();
+    restoreSessions(phone.store, ['a']);
+    deleteSessions(phone.store, ['a']);
+    await phone.sync.enable();
+    expect(phone.listCloud()).toEqual([DIRECTORY]);
+  });
+
+  it('does not make later scans read the other sessions’ files', async () => {
+    const phone = await startSyncedPhone(['a', 'b']);
+    phone.sync.disable();
+    deleteSessions(phone.store, ['a']);
+    phone.removeFromCloud(DIRECTORY);
+    const readText = jest.spyOn(phone.cloud, 'readText');
+    await phone.sync.enable();
+    expect(readText).not.toHaveBeenCalled();
+  });
+
   it('leaves the cloud copy of a session whose record was lost', async () => {
     const phone = await startSyncedPhone();
     phone.store.deleteRecord('sessions', 'a');

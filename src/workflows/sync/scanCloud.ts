@@ -5,6 +5,7 @@ import type { CloudPath } from '../../domain/sync/cloudListing';
 import type { CloudScan } from '../../domain/sync/planSync';
 import { getDirectoriesToIdentify } from '../../domain/sync/scanIndex';
 import type { WorkflowContext } from '../context';
+import { isSyncable } from './localSessions';
 
 /** Only the id is read, so that a file rewritten by a newer app or a desktop program is still recognized. */
 const identitySchema = z.object({ session: z.object({ id: z.string() }) });
@@ -20,8 +21,14 @@ function parseSessionId(text: string): string | null {
 /** Lists the drive and, if a session is not in its directory, reads which session each directory holds. */
 export async function scanCloud({ services, store }: WorkflowContext): Promise<CloudScan> {
   const listing = await services.cloudDirectory.listFiles();
+  // A cloud copy that was left behind by a deleted session need not be located.
+  const states = store
+    .listRecords('syncStates')
+    .filter(
+      ({ id, isDeletionRequested }) => isDeletionRequested || isSyncable(store.getRecord('sessions', id)),
+    );
   const sessionIdsByDirectory = new Map<CloudPath, string>();
-  for (const directory of getDirectoriesToIdentify(listing, store.listRecords('syncStates'))) {
+  for (const directory of getDirectoriesToIdentify(listing, states)) {
     const text = await services.cloudDirectory
       .readText(`${directory}/${SESSION_FILE_NAME}`)
       .catch(() => null);
