@@ -12,7 +12,7 @@ const errorDetailsSchema = z.object({
 });
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 
-/** The serializable form of an `AppError`. `message` is technical; users see `describeError`. */
+/** The serializable form of an `AppError`. `message` is technical; users see `describeFailure`. */
 export const failureSchema = errorDetailsSchema.extend({ code: errorCodeSchema, message: z.string() });
 export type Failure = z.infer<typeof failureSchema>;
 
@@ -32,6 +32,19 @@ export class AppError extends Error {
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof AppError && error.code === code;
+}
+
+const DAMAGED_FILE_CODES: ErrorCode[] = [
+  'fileMissing',
+  'fileEmpty',
+  'fileTruncated',
+  'fileCorrupt',
+  'unsupportedFormat',
+];
+
+/** True if reading a file that the app wrote failed in a way that another attempt would repeat. */
+export function isFileDamaged(error: unknown): boolean {
+  return DAMAGED_FILE_CODES.some((code) => hasErrorCode(error, code));
 }
 
 /** Serializes any thrown value; one that is not an `AppError` gets the code `unexpected`. */

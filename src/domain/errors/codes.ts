@@ -26,7 +26,6 @@ const engineErrorCodes = [
   'outOfMemory',
   'regionEmpty',
   'processingInterrupted',
-  'framesNotKept',
 ] as const;
 
 const cameraErrorCodes = [

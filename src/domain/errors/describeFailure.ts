@@ -29,7 +29,6 @@ const FAILURE_TEXTS: Record<ErrorCode, string> = {
   outOfMemory: 'The phone ran out of memory. Close other apps and try again.',
   regionEmpty: 'This shape covers no part of the image. Move it onto the image.',
   processingInterrupted: 'The app closed twice while merging this session. Its frames are safe. Try again.',
-  framesNotKept: 'The original frames of this session were not kept.',
 
   cameraPermissionDenied: 'Camera access is off. Allow it in Settings.',
   cameraUnavailable: 'No camera with manual exposure is available. Close other camera apps and try again.',

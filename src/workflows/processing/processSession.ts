@@ -1,8 +1,9 @@
 import { createColorTable } from '../../domain/colorScale';
-import { throwIfAborted } from '../../domain/errors/AppError';
+import { isFileDamaged, throwIfAborted } from '../../domain/errors/AppError';
 import type { ImageSummary } from '../../domain/measurement';
 import { resolveColorScale } from '../../domain/records/mapSettings';
-import type { Session } from '../../domain/records/session';
+import { hasOriginals, type Session } from '../../domain/records/session';
+import type { HdrEngine } from '../../services/hdrEngine';
 import type { TaskOptions } from '../../services/task';
 import { getMapSettings } from '../../store/queries';
 import type { WorkflowContext } from '../context';
@@ -34,10 +35,9 @@ export async function processSession(
   options: TaskOptions,
 ): Promise<void> {
   const { store, services } = context;
-  const mergedSession =
-    session.hdrPath === null
-      ? await mergeFrames(context, session, createSubtask(options, 0, MERGE_PROGRESS_SHARE))
-      : { ...session, hdrPath: session.hdrPath };
+  const mergedSession = (await needsMerge(services.engine, session))
+    ? await mergeFrames(context, session, createSubtask(options, 0, MERGE_PROGRESS_SHARE))
+    : (session as MergedSession);
   const summary = await renderPreviews(
     context,
     mergedSession,
@@ -51,6 +51,19 @@ export async function processSession(
   }
   const sizeBytes = await services.fileSystem.getSizeBytes(getSessionDirectory(session.id));
   store.updateRecord('sessions', session.id, { state: 'ready', summary, sizeBytes, interruptionCount: 0 });
+}
+
+/** True if the session has no HDR yet, or has a damaged one that its originals can replace. */
+async function needsMerge(engine: HdrEngine, session: Session): Promise<boolean> {
+  if (session.hdrPath === null) return true;
+  if (!hasOriginals(session)) return false;
+  try {
+    await engine.openImage({ image: getHdrImage({ ...session, hdrPath: session.hdrPath }) });
+    return false;
+  } catch (error) {
+    if (isFileDamaged(error)) return true;
+    throw error;
+  }
 }
 
 async function mergeFrames(

@@ -1,7 +1,11 @@
 import { addSession } from '../../../test/support/addSession';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { seedStorage } from '../../../test/support/seedStorage';
+import { getCameraIdentity } from '../../domain/calibration/profiles';
+import { AppError } from '../../domain/errors/AppError';
+import { saveProfile } from '../calibration/profileActions';
 import { recoverSessions } from './recoverSessions';
+import { writeRecoveryFile } from './sessionFiles';
 
 /** Runs `prepare`, then the recovery, and returns the session `desk`. */
 function recoverAfter(prepare) {
@@ -44,6 +48,36 @@ describe('recoverSessions', () => {
     });
 
     expect(session).toMatchObject({ name: 'Desk 4', state: 'processing', hdrPath: 'image.hdr' });
+  });
+
+  it('gives a bracket that was stored just before the app ended the profile for new captures', async () => {
+    const session = await recoverAfter(async (context) => {
+      const { store } = context;
+      const capturedSession = await addSession(context, { id: 'desk', state: 'capturing' });
+      await writeRecoveryFile(context, capturedSession);
+      const id = saveProfile(store, { ...getCameraIdentity(capturedSession), name: 'Class', factorK: 2 });
+      store.updateRecord('calibrationProfiles', id, { isUsedForNewCaptures: true });
+    });
+
+    expect(session.calibrationId).not.toBeNull();
+  });
+
+  it('skips a directory whose session.json is of a newer version', async () => {
+    const session = await recoverAfter(async ({ services: { fileSystem } }) => {
+      await fileSystem.createDirectory('sessions/desk');
+      await fileSystem.writeFile('sessions/desk/session.json', '{ "formatVersion": 2 }');
+    });
+
+    expect(session).toBeUndefined();
+  });
+
+  it('fails an interrupted capture whose directory cannot be read', async () => {
+    const session = await recoverAfter(async (context) => {
+      await addSession(context, { id: 'desk', state: 'capturing', frames: [] });
+      jest.spyOn(context.services.fileSystem, 'readText').mockRejectedValue(new AppError('readFailed', ''));
+    });
+
+    expect(session).toMatchObject({ state: 'failed', error: { code: 'readFailed' } });
   });
 
   it('lists a directory without a record or session.json as a failed capture', async () => {

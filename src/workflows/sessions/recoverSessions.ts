@@ -1,5 +1,5 @@
 import { createTimestamp } from '../../domain/dateTime';
-import { AppError, type Failure } from '../../domain/errors/AppError';
+import { AppError, toFailure, type Failure } from '../../domain/errors/AppError';
 import { idSchema } from '../../domain/records/id';
 import { createSession, type Session } from '../../domain/records/session';
 import { parseSessionFile, SESSION_FILE_NAME, type SessionRecords } from '../../domain/sessionFile';
@@ -7,6 +7,7 @@ import type { FileSystem, StoragePath } from '../../services/fileSystem';
 import { setSessionRecords } from '../../store/sessionRecords';
 import type { WorkflowContext } from '../context';
 import { getSessionDirectory, getSessionPath, SESSIONS_DIRECTORY } from '../storagePaths';
+import { queueBracket } from './sessionActions';
 
 /** A merge that kills the app is not started a third time. */
 const MAX_INTERRUPTION_COUNT = 2;
@@ -17,17 +18,23 @@ const PROCESSING_INTERRUPTED: Failure = {
   message: `interruptionCount reached ${MAX_INTERRUPTION_COUNT}`,
 };
 
-/** Brings records and session directories into agreement after the app ended at an arbitrary point. */
+/**
+ * Reconciles records and session directories after the app ended at an arbitrary point.
+ * A failure in one session does not prevent the launch.
+ */
 export async function recoverSessions(context: WorkflowContext): Promise<void> {
   const { services, store } = context;
   for (const { name, isDirectory } of await services.fileSystem.listDirectory(SESSIONS_DIRECTORY)) {
     if (isDirectory && idSchema.safeParse(name).success && !store.getRecord('sessions', name)) {
-      await recoverDirectory(context, name);
+      // A directory that cannot be read stays as it is until the next launch.
+      await recoverDirectory(context, name).catch(() => undefined);
     }
   }
   for (const session of store.listRecords('sessions')) {
     if (session.state === 'capturing' || session.state === 'processing') {
-      await recoverUnfinishedSession(context, session);
+      await recoverUnfinishedSession(context, session).catch((error: unknown) =>
+        store.updateRecord('sessions', session.id, { state: 'failed', error: toFailure(error) }),
+      );
     }
   }
 }
@@ -67,9 +74,11 @@ async function recoverUnfinishedSession(
     // The recovery file exists only if the whole bracket was stored.
     const frames = (await readRecoveryFile(fileSystem, session.id))?.session.frames ?? [];
     const sizeBytes = (await fileSystem.exists(directory)) ? await fileSystem.getSizeBytes(directory) : 0;
-    const outcome: Partial<Session> =
-      frames.length > 0 ? { state: 'processing', frames } : { state: 'failed', error: CAPTURE_INTERRUPTED };
-    store.updateRecord('sessions', session.id, { ...outcome, sizeBytes });
+    if (frames.length === 0) {
+      store.updateRecord('sessions', session.id, { state: 'failed', error: CAPTURE_INTERRUPTED, sizeBytes });
+    } else {
+      queueBracket(store, session, { frames, sizeBytes });
+    }
   } else if (session.interruptionCount >= MAX_INTERRUPTION_COUNT) {
     store.updateRecord('sessions', session.id, { state: 'failed', error: PROCESSING_INTERRUPTED });
   }

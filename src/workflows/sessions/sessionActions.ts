@@ -1,5 +1,5 @@
 import { createTimestamp } from '../../domain/dateTime';
-import { isProcessable, type Frame } from '../../domain/records/session';
+import { isProcessable, type Frame, type Session } from '../../domain/records/session';
 import type { RecordStore } from '../../store/RecordStore';
 import { calibrateNewCapture } from '../calibration/profileActions';
 import type { WorkflowContext } from '../context';
@@ -17,8 +17,17 @@ export async function submitBracket(
   if (!session) return;
   await writeRecoveryFile(context, { ...session, frames });
   const sizeBytes = await services.fileSystem.getSizeBytes(getSessionDirectory(sessionId));
+  queueBracket(store, session, { frames, sizeBytes });
+}
+
+/** Queues a new capture for processing, with the calibration profile that applies to it. */
+export function queueBracket(
+  store: RecordStore,
+  session: Session,
+  bracket: Pick<Session, 'frames' | 'sizeBytes'>,
+): void {
   store.runTransaction(() => {
-    store.updateRecord('sessions', sessionId, { frames, sizeBytes, state: 'processing' });
+    store.updateRecord('sessions', session.id, { ...bracket, state: 'processing' });
     calibrateNewCapture(store, session);
   });
 }
@@ -28,6 +37,13 @@ export function retryProcessing(store: RecordStore, sessionId: string): void {
   const session = store.getRecord('sessions', sessionId);
   if (session?.state === 'failed' && isProcessable(session)) {
     store.updateRecord('sessions', sessionId, { state: 'processing', error: null, interruptionCount: 0 });
+  }
+}
+
+/** Queues a ready session to rebuild its previews and, if it is missing or damaged, its HDR. Its records stay. */
+export function repairSession(store: RecordStore, sessionId: string): void {
+  if (store.getRecord('sessions', sessionId)?.state === 'ready') {
+    store.updateRecord('sessions', sessionId, { state: 'processing' });
   }
 }
 
