@@ -16,6 +16,9 @@ describe('parseNumber', () => {
     ['.5', 0.5],
     ['12.', 12],
     ['-3', -3],
+    ['١٢٣٤٫٥', 1234.5],
+    ['۱٫۲۳۴', 1.234],
+    ['১২৩৪.৫', 1234.5],
   ])('reads "%s" as %d in any locale', (text, expectedValue) => {
     expect(parseNumber(text, ENGLISH_LOCALE)).toBe(expectedValue);
     expect(parseNumber(text, GERMAN_LOCALE)).toBe(expectedValue);

@@ -16,6 +16,10 @@ describe('parseSessionFile', () => {
     expect(parseSessionFile(serializeSessionFile(createRecords()))).toEqual(createRecords());
   });
 
+  it('ignores the byte order mark that Windows editors write', () => {
+    expect(parseSessionFile(`\ufeff${serializeSessionFile(createRecords())}`)).toEqual(createRecords());
+  });
+
   it('rejects a newer formatVersion before it looks at the records', () => {
     expect(() => parseSessionFile('{"formatVersion": 2}')).toThrow(
       expect.objectContaining({ code: 'formatVersionTooNew' }),

@@ -9,6 +9,8 @@ import { sessionSchema } from './records/session';
 export const SESSION_FILE_NAME = 'session.json';
 export const SESSION_FORMAT_VERSION = 1;
 
+const versionSchema = z.object({ formatVersion: z.int().positive() });
+
 const sessionRecordsSchema = z.object({
   session: sessionSchema,
   calibration: calibrationSchema.nullable(),
@@ -26,22 +28,28 @@ export function serializeSessionFile(records: SessionRecords): string {
 
 /** Throws `formatVersionTooNew` or `sessionFileInvalid`. */
 export function parseSessionFile(text: string): SessionRecords {
+  return parseVersionedJson(sessionRecordsSchema, text);
+}
+
+/** Parses a JSON file that has a `formatVersion`. Throws `formatVersionTooNew` or `sessionFileInvalid`. */
+export function parseVersionedJson<Value>(schema: z.ZodType<Value>, text: string): Value {
   const json = parseJson(text);
-  const { formatVersion } = validate(z.object({ formatVersion: z.int().positive() }), json);
+  const { formatVersion } = validate(versionSchema, json);
   if (formatVersion > SESSION_FORMAT_VERSION) {
     throw new AppError(
       'formatVersionTooNew',
       `formatVersion must be at most ${SESSION_FORMAT_VERSION}, received ${formatVersion}`,
     );
   }
-  return validate(sessionRecordsSchema, json);
+  return validate(schema, json);
 }
 
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    // Trimming removes a byte order mark.
+    return JSON.parse(text.trim());
   } catch (cause) {
-    throw new AppError('sessionFileInvalid', `${SESSION_FILE_NAME} is not valid JSON`, { cause });
+    throw new AppError('sessionFileInvalid', `text is not valid JSON: ${cause}`, { cause });
   }
 }
 

@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { mapSettingsSchema } from './records/mapSettings';
 import { regionSchema } from './records/region';
 import { timeLapseSchema } from './records/timeLapse';
-import { AppError } from './errors/AppError';
-import { SESSION_FORMAT_VERSION } from './sessionFile';
+import { parseVersionedJson, SESSION_FORMAT_VERSION } from './sessionFile';
 
 /** Lies beside the session directories of an archive that holds several shots of a time-lapse. */
 export const TIME_LAPSE_FILE_NAME = 'time-lapses.json';
@@ -16,20 +15,13 @@ const timeLapseRecordsSchema = z.object({
 });
 export type TimeLapseRecords = z.infer<typeof timeLapseRecordsSchema>;
 
-const timeLapseFileSchema = z.object({
-  formatVersion: z.literal(SESSION_FORMAT_VERSION),
-  timeLapses: z.array(timeLapseRecordsSchema),
-});
+const timeLapseFileSchema = z.object({ timeLapses: z.array(timeLapseRecordsSchema) });
 
 export function serializeTimeLapseFile(timeLapses: TimeLapseRecords[]): string {
   return JSON.stringify({ formatVersion: SESSION_FORMAT_VERSION, timeLapses }, null, 2);
 }
 
-/** Throws `sessionFileInvalid`. */
+/** Throws `formatVersionTooNew` or `sessionFileInvalid`. */
 export function parseTimeLapseFile(text: string): TimeLapseRecords[] {
-  try {
-    return timeLapseFileSchema.parse(JSON.parse(text)).timeLapses;
-  } catch (cause) {
-    throw new AppError('sessionFileInvalid', `${TIME_LAPSE_FILE_NAME} is invalid: ${cause}`, { cause });
-  }
+  return parseVersionedJson(timeLapseFileSchema, text).timeLapses;
 }

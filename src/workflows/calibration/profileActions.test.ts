@@ -77,6 +77,15 @@ describe('calibrateNewCapture', () => {
     expect(readFactorK('desk')).toBe(1);
   });
 
+  it('continues the profile of a time-lapse after a shot whose capture failed', () => {
+    applyProfile(store, addProfile(1.2), [addSession('first', { timeLapseId: 'day' })]);
+    addSession('second', { timeLapseId: 'day', state: 'failed', frames: [] });
+
+    calibrateNewCapture(store, addSession('third', { timeLapseId: 'day' }));
+
+    expect(readFactorK('third')).toBe(1.2);
+  });
+
   it('continues the profile that was applied to a running time-lapse', () => {
     applyProfile(store, addProfile(1.2), [addSession('first', { timeLapseId: 'day' })]);
 

@@ -60,7 +60,7 @@ export function calibrateNewCapture(store: RecordStore, session: Session): void 
   if (fields) replaceCalibration(store, session.id, fields);
 }
 
-/** Returns the profile calibration that all earlier shots of the session's time-lapse share. */
+/** Returns the profile calibration that the earlier shots of the session's time-lapse share, failed ones aside. */
 function findSeriesCalibration(
   store: RecordStore,
   { id, timeLapseId }: Session,
@@ -68,7 +68,7 @@ function findSeriesCalibration(
   if (timeLapseId === null) return undefined;
   const calibrations = store
     .listIndexedRecords('sessionsByList', timeLapseId)
-    .filter((shot) => shot.id !== id)
+    .filter((shot) => shot.id !== id && shot.state !== 'failed')
     .map((shot) => getCalibration(store, shot));
   const [first] = calibrations;
   const isShared = calibrations.every(
