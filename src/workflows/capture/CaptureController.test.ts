@@ -21,6 +21,13 @@ async function captureReadySession({ capture, processing, store }: CapturePhone)
   return store.getRecord('sessions', id)!;
 }
 
+async function launchAfterFailedCapture() {
+  const phone = await launchWithCamera({ fault: 'failsMidBracket' });
+  await phone.capture.captureBracket().catch(() => undefined);
+  phone.services.camera.updateSettings({ fault: 'none' });
+  return phone;
+}
+
 describe('metering', () => {
   it.each(['dim', 'ordinary'] as const)(
     'covers the %s scene from its peak to its 1st percentile',
@@ -164,6 +171,51 @@ describe('a capture', () => {
     expect(await services.fileSystem.listDirectory(SESSIONS_DIRECTORY)).toEqual([]);
   });
 
+  it('is kept if Stop arrives after its last frame was stored', async () => {
+    const { capture, services, store } = await launchWithCamera();
+    const { inspectFrame } = services.engine;
+    jest.spyOn(services.engine, 'inspectFrame').mockImplementation((request) => {
+      capture.stopCapture();
+      return inspectFrame(request);
+    });
+
+    await capture.captureBracket();
+
+    expect(store.listRecords('sessions')).toHaveLength(1);
+  });
+
+  it('is cancelled if the phone is locked during the self-timer', async () => {
+    installFakeClock('2027-01-10T12:00:00Z');
+    const { capture, services } = await launchWithCamera();
+    const result = capture.captureBracket({ delaySec: 10 });
+    await waitUntil(() => jest.getTimerCount() > 0);
+
+    services.appLifecycle.setActive(false);
+    services.appLifecycle.setActive(true);
+
+    await Promise.all([
+      expect(result).rejects.toMatchObject({ code: 'cancelled' }),
+      jest.advanceTimersByTimeAsync(10_000),
+    ]);
+  });
+
+  it('replaces the empty session of the failed attempt before it', async () => {
+    const phone = await launchAfterFailedCapture();
+
+    await captureReadySession(phone);
+
+    expect(phone.store.listRecords('sessions')).toMatchObject([{ name: 'Session 1', state: 'ready' }]);
+  });
+
+  it('leaves a failed attempt that has notes', async () => {
+    const phone = await launchAfterFailedCapture();
+    phone.store.updateRecord('sessions', phone.store.listRecords('sessions')[0]!.id, { notes: '1100 lx' });
+
+    await captureReadySession(phone);
+
+    expect(phone.store.listRecords('sessions')).toHaveLength(2);
+  });
+
   it('leaves a failed session without frames if the camera fails in the middle of the bracket', async () => {
     const { capture, store } = await launchWithCamera({ fault: 'failsMidBracket' });
 
@@ -209,6 +261,21 @@ describe('a capture', () => {
     await expect(capture.captureBracket()).rejects.toMatchObject({ code: 'cameraBusy' });
 
     expect(store.getRecord('sessions', await firstCapture)?.error).toBeNull();
+  });
+});
+
+describe('a status refresh', () => {
+  it.each<[string, Partial<CameraSettings>]>([
+    ['an unavailable camera', { lensSet: 'none' }],
+    ['a denied permission', { permission: 'denied' }],
+  ])('clears the failure of %s once it is resolved', async (_, settings) => {
+    const { capture, services } = await launchWithCamera(settings);
+    await capture.captureBracket().catch(() => undefined);
+    services.camera.updateSettings({ lensSet: 'threeLenses', permission: 'granted' });
+
+    await capture.refreshStatus();
+
+    expect(capture.state.getState().failure).toBeNull();
   });
 });
 

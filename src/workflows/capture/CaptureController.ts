@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_FRAME_COUNT, planBracket } from '../../domain/bracket';
-import { createNumberedName } from '../../domain/defaultNames';
 import { AppError, hasErrorCode, toFailure } from '../../domain/errors/AppError';
+import type { ErrorCode } from '../../domain/errors/codes';
 import type { Lens } from '../../domain/lens';
 import type { Unsubscribe } from '../../services/task';
 import { getSettings } from '../../store/queries';
@@ -17,43 +17,48 @@ import {
 } from './captureState';
 import { checkStorage } from './checkStorage';
 import { meterScene } from './meterScene';
+import { prepareSessionName } from './prepareSessionName';
 import { waitUntilTime } from './waitUntilTime';
 
 const IDLE: CaptureActivity = { phase: 'idle' };
+
+/** The failures of `prepareCapture`, which are obsolete once it succeeds. */
+const PREPARATION_ERROR_CODES: ErrorCode[] = ['cameraPermissionDenied', 'cameraUnavailable', 'storageFull'];
 
 /** Holds the capture settings and takes single captures, for the Capture screen and the watch. */
 export class CaptureController {
   readonly state: StoreApi<CaptureState>;
   private readonly context: CaptureContext;
-  private readonly unsubscribe: Unsubscribe;
+  private readonly subscriptions: Unsubscribe[];
+  private rawDefault: boolean;
   private abortController: AbortController | null = null;
   private latestTask: Promise<unknown> = Promise.resolve();
 
   constructor(context: CaptureContext) {
     this.context = context;
-    let { rawDefault } = getSettings(context.store);
+    this.rawDefault = getSettings(context.store).rawDefault;
     this.state = createStore<CaptureState>(() => ({
       permission: null,
       lenses: [],
       preferredLens: 'wide',
-      isRawPreferred: rawDefault,
+      isRawPreferred: this.rawDefault,
       selfTimerSec: 0,
       bracket: null,
       activity: IDLE,
       failure: null,
     }));
-    this.unsubscribe = context.store.addRecordListener('settings', null, () => {
-      if (getSettings(context.store).rawDefault === rawDefault) return;
-      rawDefault = !rawDefault;
-      this.setRawPreferred(rawDefault);
-    });
+    this.subscriptions = [
+      context.store.addRecordListener('settings', null, () => this.applyRawDefault()),
+      context.services.appLifecycle.addListener(() => this.cancelCountdown()),
+    ];
   }
 
   /** Reads the permission, the lenses and the free storage again. Sets `failure` if a capture could not start. */
   async refreshStatus(): Promise<void> {
     try {
       await this.prepareCapture();
-      if (this.state.getState().failure?.code === 'storageFull') this.clearFailure();
+      const { failure } = this.state.getState();
+      if (failure && PREPARATION_ERROR_CODES.includes(failure.code)) this.clearFailure();
     } catch (error) {
       const isShownByStatus = hasErrorCode(error, 'cameraPermissionDenied');
       this.state.setState({ failure: isShownByStatus ? null : toFailure(error) });
@@ -112,8 +117,7 @@ export class CaptureController {
     return this.runTask(delaySec, async (configuration, signal) => {
       const exposuresSec =
         getEditedExposures(this.state.getState()) ?? (await this.meterBracket(configuration, signal));
-      const sessionNames = this.context.store.listRecords('sessions').map((session) => session.name);
-      const fields = { name: createNumberedName('Session', sessionNames) };
+      const fields = { name: await prepareSessionName(this.context) };
       const onProgress = (fraction: number): void =>
         this.state.setState({ activity: createCapturingActivity(fraction, exposuresSec.length) });
       onProgress(0);
@@ -127,9 +131,21 @@ export class CaptureController {
   }
 
   async dispose(): Promise<void> {
-    this.unsubscribe();
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.stopCapture();
     await Promise.allSettled([this.latestTask]);
+  }
+
+  private applyRawDefault(): void {
+    const { rawDefault } = getSettings(this.context.store);
+    if (rawDefault === this.rawDefault) return;
+    this.rawDefault = rawDefault;
+    this.setRawPreferred(rawDefault);
+  }
+
+  /** A self-timer that outlived a lock would capture on the unlock, with the phone in the user's hand. */
+  private cancelCountdown(): void {
+    if (this.state.getState().activity.phase === 'countdown') this.stopCapture();
   }
 
   private async runTask<Result>(

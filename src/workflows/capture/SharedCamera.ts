@@ -36,9 +36,13 @@ export class SharedCamera {
     };
   }
 
+  isBusy(): boolean {
+    return this.exclusiveLens !== null;
+  }
+
   /** Runs `task` with `lens` open. Rejects with `cameraBusy` while another task runs. */
   async runExclusively<Result>(lens: Lens, task: () => Promise<Result>): Promise<Result> {
-    if (this.exclusiveLens !== null) throw new AppError('cameraBusy', 'Another capture is using the camera');
+    if (this.isBusy()) throw new AppError('cameraBusy', 'Another capture is using the camera');
     this.exclusiveLens = lens;
     try {
       await this.updateCamera();

@@ -1,6 +1,6 @@
 import { checkExposuresApplied } from '../../domain/bracketMetering';
 import { createTimestamp } from '../../domain/dateTime';
-import { hasErrorCode, throwIfAborted, toFailure } from '../../domain/errors/AppError';
+import { hasErrorCode, toFailure } from '../../domain/errors/AppError';
 import { createId } from '../../domain/records/id';
 import { createSession, type Frame, type Session } from '../../domain/records/session';
 import type { Services } from '../../services';
@@ -19,6 +19,7 @@ export interface SessionRequest extends CameraConfiguration {
 /**
  * Captures one bracket with the open lens into a new session, queues it for processing and returns its id.
  * A cancelled capture and a failed time-lapse shot leave no session; any other failure leaves one without frames.
+ * An abort after the last frame was stored has no effect.
  */
 export async function captureSession(
   context: CaptureContext,
@@ -63,6 +64,5 @@ async function captureFrames(
   await camera.captureBracket({ format, exposuresSec, outputPaths }, options);
   const frameInfos = await Promise.all(outputPaths.map((path) => engine.inspectFrame({ path })));
   checkExposuresApplied(frameInfos);
-  throwIfAborted(options.signal);
   return frameInfos.map(createFrame);
 }

@@ -1,5 +1,5 @@
-import { estimateFramesBytes, estimateResultBytes, RESERVED_BYTES } from '../../domain/bracketStorage';
-import { AppError } from '../../domain/errors/AppError';
+import { estimateFramesBytes, estimateResultBytes } from '../../domain/bracketStorage';
+import { checkAvailableBytes } from '../checkAvailableBytes';
 import type { WorkflowContext } from '../context';
 import type { CameraConfiguration } from './captureContext';
 
@@ -9,19 +9,9 @@ export async function checkStorage(
   { lens, format }: CameraConfiguration,
   frameCount: number,
 ): Promise<void> {
-  const availableBytes = await services.fileSystem.getAvailableBytes();
   const queuedCount = store.listRecords('sessions').filter(({ state }) => state === 'processing').length;
-  const neededBytes =
-    estimateFramesBytes(lens, format, frameCount) +
-    estimateResultBytes(lens) * (queuedCount + 1) +
-    RESERVED_BYTES;
-  if (availableBytes !== null && availableBytes < neededBytes) {
-    throw new AppError(
-      'storageFull',
-      `availableBytes must be at least ${neededBytes}, received ${availableBytes}`,
-      {
-        requiredBytes: neededBytes - availableBytes,
-      },
-    );
-  }
+  await checkAvailableBytes(
+    services.fileSystem,
+    estimateFramesBytes(lens, format, frameCount) + estimateResultBytes(lens) * (queuedCount + 1),
+  );
 }

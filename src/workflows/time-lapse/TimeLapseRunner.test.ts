@@ -279,6 +279,20 @@ describe('a scheduled start', () => {
     expect(listShots(phone).map(getElapsedSec)).toEqual([3600]);
   });
 
+  it('takes the first shot as soon as a single capture has released the camera', async () => {
+    const phone = await launchCapturePhone();
+    await startTimeLapse(phone, { startAt: '2027-03-27T23:00:10.000Z', intervalSec: 60 });
+    await advanceClock(phone, 9);
+    const singleCapture = Promise.withResolvers<void>();
+    void phone.sharedCamera.runExclusively('wide', () => singleCapture.promise);
+    await advanceClock(phone, 3);
+
+    singleCapture.resolve();
+    await advanceClock(phone, 3);
+
+    expect(getTimeLapse(phone)).toMatchObject({ completed: 1, missed: 0 });
+  });
+
   it('sets a reminder one minute ahead', async () => {
     const phone = await launchCapturePhone();
 

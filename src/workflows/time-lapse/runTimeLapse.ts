@@ -22,6 +22,9 @@ const MAX_OPEN_WAIT_MS = 20_000;
 /** A released camera opens this long before a shot, so that its focus has settled. */
 const WARM_UP_MS = 3000;
 
+/** A due shot waits for a single capture that began before the time-lapse did, and checks the camera this often. */
+const BUSY_POLL_INTERVAL_MS = 200;
+
 /**
  * Takes the remaining shots at their deadlines, until the time-lapse ends or `signal` aborts.
  * Shots that were due before `activeSinceMs` are missed.
@@ -37,7 +40,9 @@ export async function runTimeLapse(
   let releaseCamera: Unsubscribe | null = null;
   try {
     await recoverInterruptedShot(context, id);
-    for (let timeLapse = getActive(store, id); timeLapse; timeLapse = getActive(store, id)) {
+    while (true) {
+      const timeLapse = getActiveTimeLapse(store, id);
+      if (!timeLapse) return;
       const cutoffMs = Math.max(activeSinceMs, Date.now() - getAllowedLatenessMs(timeLapse));
       const overdueCount = countOverdueShots(timeLapse, cutoffMs);
       const shotTimeMs = getShotTimeMs(timeLapse, getNextShotIndex(timeLapse));
@@ -51,7 +56,10 @@ export async function runTimeLapse(
         await waitUntilTime(shotTimeMs - WARM_UP_MS, options.signal);
       } else {
         releaseCamera ??= sharedCamera.keepOpen(timeLapse.lens);
-        await (waitMs > 0 ? waitUntilTime(shotTimeMs, options.signal) : runShot(context, timeLapse, options));
+        if (waitMs > 0) await waitUntilTime(shotTimeMs, options.signal);
+        else if (sharedCamera.isBusy())
+          await waitUntilTime(Date.now() + BUSY_POLL_INTERVAL_MS, options.signal);
+        else await runShot(context, timeLapse, options);
       }
     }
   } finally {
@@ -60,14 +68,14 @@ export async function runTimeLapse(
   }
 }
 
-function getActive(store: RecordStore, id: string): TimeLapse | undefined {
+function getActiveTimeLapse(store: RecordStore, id: string): TimeLapse | undefined {
   const timeLapse = store.getRecord('timeLapses', id);
   return timeLapse && isTimeLapseActive(timeLapse) ? timeLapse : undefined;
 }
 
 /** Reads the record at the time of the change, because it can be renamed during a shot. */
 function changeTimeLapse(store: RecordStore, id: string, change: (timeLapse: TimeLapse) => TimeLapse): void {
-  const timeLapse = getActive(store, id);
+  const timeLapse = getActiveTimeLapse(store, id);
   if (timeLapse) store.setRecord('timeLapses', change(timeLapse));
 }
 
@@ -90,10 +98,10 @@ async function runShot(context: CaptureContext, timeLapse: TimeLapse, options: S
   }
 }
 
-/** Settles the shot during which the app was killed: a whole bracket counts, and a partial one is removed. */
+/** Accounts for the shot during which the app was killed: a whole bracket counts, and a partial one is removed. */
 async function recoverInterruptedShot(context: CaptureContext, id: string): Promise<void> {
   const { store } = context;
-  const timeLapse = getActive(store, id);
+  const timeLapse = getActiveTimeLapse(store, id);
   const session = store.listIndexedRecords('sessionsByList', id).at(-1);
   if (!timeLapse || session?.shotIndex !== getNextShotIndex(timeLapse)) return;
   if (isProcessable(session)) changeTimeLapse(store, id, addCompletedShot);
