@@ -1,9 +1,11 @@
 import { Duration } from 'luxon';
 
 import { createTimestamp, formatDay, formatDuration, formatTime } from './dateTime';
+import { createShotName } from './defaultNames';
 import type { ErrorCode } from './errors/codes';
 import { formatCount } from './formatNumber';
 import type { Locale } from './locale';
+import type { Session } from './records/session';
 import type { TimeLapse } from './records/timeLapse';
 import { getEndTimeMs, getNextShotIndex, getShotTimeMs } from './timeLapseSchedule';
 
@@ -48,6 +50,12 @@ export function describeSchedule(timeLapse: TimeLapse, locale: Locale): string {
     formatDay(start) === formatDay(end) ? sameDaySpan : `${startTime} until ${formatDay(end)}, ${endTime}`;
   const interval = `every ${formatDuration(timeLapse.intervalSec)}`.replaceAll(' ', NO_BREAK_SPACE);
   return `${span} · ${interval}`;
+}
+
+/** Returns "Shot 31" for a shot that has its default name, and otherwise the name that the user gave it. */
+export function formatShotTitle({ name, shotIndex }: Session, timeLapseName: string): string {
+  const hasDefaultName = shotIndex !== null && name === createShotName(timeLapseName, shotIndex);
+  return hasDefaultName ? `Shot ${shotIndex + 1}` : name;
 }
 
 /** Says why the run stopped by itself or why shots were missed; null if neither happened. */

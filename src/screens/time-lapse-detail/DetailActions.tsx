@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useRuntime } from '../../components/RuntimeContext';
 import { isSessionReady } from '../../domain/records/session';
 import { isTimeLapseActive, type TimeLapse } from '../../domain/records/timeLapse';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Stack';
-import { spacing } from '../../ui/tokens';
+import { CaptionButton } from '../../ui/CaptionButton';
+import { layout, Row } from '../../ui/Stack';
 
 interface DetailActionsProps {
   timeLapse: TimeLapse;
@@ -24,26 +26,22 @@ export function DetailActions({ timeLapse, hasReadySession }: DetailActionsProps
     navigation.navigate('Export', { sessionIds: sessions.map((session) => session.id) });
   }
 
-  const sharedProps = { isDisabled: !hasReadySession, style: styles.button };
   return (
-    <Row isWrapping>
-      <Button
+    <Row gap="md">
+      <CaptionButton
         label="Calibrate"
-        variant="secondary"
+        icon={Crosshair}
+        isDisabled={!hasReadySession}
         onPress={() => navigation.navigate('CalibrationProfiles', { timeLapseId })}
-        {...sharedProps}
       />
-      <Button label="Export" variant="secondary" onPress={exportSessions} {...sharedProps} />
       <Button
         label="Analyze"
-        onPress={() => navigation.navigate('TimeLapseAnalysis', { timeLapseId })}
+        icon={ChartLine}
         isDisabled={!hasReadySession && !isTimeLapseActive(timeLapse)}
-        style={styles.button}
+        onPress={() => navigation.navigate('TimeLapseAnalysis', { timeLapseId })}
+        style={layout.fill}
       />
+      <CaptionButton label="Export" icon={Share} isDisabled={!hasReadySession} onPress={exportSessions} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
-});

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { MissingSessionScreen } from '../../components/sessions/MissingSessionScreen';
-import { SessionRow } from '../../components/sessions/SessionRow';
 import { TimeLapseMenu } from '../../components/time-lapse/TimeLapseMenu';
 import { useTimeLapseSummary } from '../../components/time-lapse/useTimeLapseSummary';
 import { isTimeLapseActive } from '../../domain/records/timeLapse';
@@ -15,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { DetailActions } from './DetailActions';
 import { DetailOverview } from './DetailOverview';
+import { ShotRow } from './ShotRow';
 
 export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLapseDetail'>): ReactElement {
   const { timeLapseId } = route.params;
@@ -32,7 +32,7 @@ export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLa
         <FlashList
           data={sessionIds}
           keyExtractor={(sessionId) => sessionId}
-          renderItem={({ item }) => <SessionRow sessionId={item} />}
+          renderItem={({ item }) => <ShotRow sessionId={item} timeLapseName={timeLapse.name} />}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={<DetailOverview timeLapse={timeLapse} summary={summary} />}
           ListEmptyComponent={

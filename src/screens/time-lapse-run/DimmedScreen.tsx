@@ -10,10 +10,10 @@ import { useRunStatus } from './useRunStatus';
 /** An almost black screen, which saves battery and adds no light to the scene. A tap ends it. */
 export function DimmedScreen({
   timeLapse,
-  onWake,
+  onClose,
 }: {
   timeLapse: TimeLapse;
-  onWake: () => void;
+  onClose: () => void;
 }): ReactElement {
   const { label, value } = useRunStatus(timeLapse);
   return (
@@ -23,10 +23,10 @@ export function DimmedScreen({
       transparent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onWake}
+      onRequestClose={onClose}
     >
       <StatusBar hidden />
-      <Pressable role="button" aria-label="Wake screen" onPress={onWake} style={styles.screen}>
+      <Pressable role="button" aria-label="Wake screen" onPress={onClose} style={styles.screen}>
         <Text variant="footnote" color="secondaryText" style={styles.text}>
           {label}
         </Text>

@@ -68,7 +68,7 @@ export function TimeLapseRunScreen({ route }: ScreenProps<'TimeLapseRun'>): Reac
           </ScreenFooter>
         </View>
       </View>
-      {isDimmed && <DimmedScreen timeLapse={timeLapse} onWake={() => setIsDimmed(false)} />}
+      {isDimmed && <DimmedScreen timeLapse={timeLapse} onClose={() => setIsDimmed(false)} />}
     </Screen>
   );
 }
