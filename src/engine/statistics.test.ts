@@ -72,6 +72,18 @@ describe('a region large enough to be split across threads', () => {
     expect(statistics).toMatchObject(matchStatistics(readLuminanceRows(image.hdrPath).flat()));
   });
 
+  it('has the quantiles that brute force computes when most pixels are equal', async () => {
+    const image = writeImage({ ...largeImage, getCdm2: (x) => (x < 450 ? 0 : 300) });
+
+    const { statistics } = await engine.measureRegion({ image, shape: WHOLE_IMAGE });
+
+    expect(statistics).toMatchObject({
+      percentile5: 0,
+      median: matchNear(150),
+      percentile95: matchNear(300),
+    });
+  });
+
   it('has the same measurement with any thread count', async () => {
     const request = { image: writeImage(largeImage), shape: WHOLE_IMAGE };
 
