@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { CalibrationBadge } from '../../components/CalibrationBadge';
 import { isShotLost } from '../../domain/series/shots';
+import type { Trace } from '../../domain/series/traces';
 import { Badge } from '../../ui/Badge';
 import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -12,14 +13,14 @@ import { GAP_COLOR } from './ChartPlot';
 import type { Series } from './useSeries';
 
 /** The chart's unit, the key to the marks that it has, and whether its values are calibrated. */
-export function ChartCaption({ series }: { series: Series }): ReactElement {
+export function ChartCaption({ series, traces }: { series: Series; traces: Trace[] }): ReactElement {
   const { hasClipping, hasGaps, calibratedCount } = useMemo(
     () => ({
-      hasClipping: series.traces.some(({ samples }) => samples.some((sample) => sample?.isClipped)),
+      hasClipping: traces.some(({ samples }) => samples.some((sample) => sample?.isClipped)),
       hasGaps: series.shots.some(isShotLost),
       calibratedCount: series.readyShots.filter(({ calibration }) => calibration !== null).length,
     }),
-    [series],
+    [series, traces],
   );
   const isMixed = calibratedCount > 0 && calibratedCount < series.readyShots.length;
 

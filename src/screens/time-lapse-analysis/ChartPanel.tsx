@@ -15,6 +15,7 @@ import { PlaybackControls } from './PlaybackControls';
 import { SeriesChart } from './SeriesChart';
 import { TraceLegend } from './TraceLegend';
 import type { SeriesWorkspaceState } from './useSeriesWorkspace';
+import { useTraces } from './useTraces';
 
 const CHART_HEIGHT = 112;
 const COMPACT_CHART_HEIGHT = 80;
@@ -27,7 +28,8 @@ interface ChartPanelProps {
 export function ChartPanel({ workspace, isCompact }: ChartPanelProps): ReactElement {
   const locale = useLocale();
   const { series, playback, scale } = workspace;
-  const { waitingCount, failedCount } = useMeasurementCounts(series);
+  const { traces, unmeasuredShots } = useTraces(series);
+  const { waitingCount, failedCount } = useMeasurementCounts(unmeasuredShots);
   const { index } = playback.shot;
 
   return (
@@ -37,10 +39,11 @@ export function ChartPanel({ workspace, isCompact }: ChartPanelProps): ReactElem
           {waitingCount > 0 ? (
             <MeasurementProgress waitingCount={waitingCount} shotCount={series.readyShots.length} />
           ) : (
-            <ChartCaption series={series} />
+            <ChartCaption series={series} traces={traces} />
           )}
         </View>
         <SeriesChart
+          traces={traces}
           series={series}
           shot={playback.shot}
           scale={scale.colorScale.scale}
@@ -51,12 +54,12 @@ export function ChartPanel({ workspace, isCompact }: ChartPanelProps): ReactElem
       </View>
       {failedCount > 0 && <MeasurementFailure failedCount={failedCount} />}
       {series.regions.length > 0 ? (
-        <TraceLegend traces={series.traces} shotIndex={index} onSelect={workspace.selectRegion} />
+        <TraceLegend traces={traces} shotIndex={index} onSelect={workspace.selectRegion} />
       ) : (
         <Row isSpread isWrapping>
           <Stat
             label="Mean of the whole image"
-            value={formatSample(series.traces[0]?.samples[index], locale)}
+            value={formatSample(traces[0]?.samples[index], locale)}
             isCompact
           />
           <Button

@@ -3,18 +3,18 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../components/RuntimeContext';
 import { formatCount } from '../../domain/formatNumber';
+import type { ReadyShot } from '../../domain/series/shots';
 import { Banner } from '../../ui/Banner';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import type { Series } from './useSeries';
 
 export interface MeasurementCounts {
   waitingCount: number;
   failedCount: number;
 }
 
-export function useMeasurementCounts({ unmeasuredShots }: Series): MeasurementCounts {
+export function useMeasurementCounts(unmeasuredShots: ReadyShot[]): MeasurementCounts {
   const failures = useStore(useRuntime().seriesMeasurer.failures);
   const failedCount = unmeasuredShots.filter(({ session }) => failures[session.id]).length;
   return { waitingCount: unmeasuredShots.length - failedCount, failedCount };

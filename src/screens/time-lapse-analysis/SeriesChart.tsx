@@ -6,6 +6,7 @@ import type { ScaleType } from '../../domain/colorScale';
 import { createChartScales } from '../../domain/series/chartGeometry';
 import { formatSample, formatShotTime, GAP_LABELS } from '../../domain/series/describeSeries';
 import { findNearestShot, type Shot } from '../../domain/series/shots';
+import type { Trace } from '../../domain/series/traces';
 import { getAdjustableProps } from '../../ui/adjustable';
 import { ScrubArea } from '../../ui/ScrubArea';
 import { colors, radii } from '../../ui/tokens';
@@ -21,6 +22,7 @@ const CURSOR_DOT_SIZE = 12;
 
 interface SeriesChartProps {
   series: Series;
+  traces: Trace[];
   /** The shot under the cursor. */
   shot: Shot;
   scale: ScaleType;
@@ -29,9 +31,9 @@ interface SeriesChartProps {
 }
 
 /** Each region's mean against clock time. A tap or drag moves the cursor. */
-export function SeriesChart({ series, shot, scale, height, onSeek }: SeriesChartProps): ReactElement {
+export function SeriesChart({ series, traces, shot, scale, height, onSeek }: SeriesChartProps): ReactElement {
   const locale = useLocale();
-  const { timeLapse, shots, traces } = series;
+  const { timeLapse, shots } = series;
   const [{ width }, handleLayout] = useLayoutSize();
   const size = useMemo(() => ({ width, height }), [width, height]);
   const scales = useMemo(
