@@ -128,7 +128,7 @@ export function createPhoneCamera(resolvePath: (path: StoragePath) => string): C
 
   return {
     CameraView: createCameraView({
-      getOpenLens: () => openLens?.capabilities ?? null,
+      isOpen: () => openLens !== null,
       subscribe(listener) {
         listeners.add(listener);
         return () => void listeners.delete(listener);

@@ -1,46 +1,30 @@
 import { requireNativeView } from 'expo';
-import { useState, useSyncExternalStore, type ComponentProps, type ReactElement } from 'react';
+import { useSyncExternalStore, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import type { LensCapabilities } from '../domain/lens';
 import type { Camera } from '../services/camera';
 import type { Unsubscribe } from '../services/task';
 import { CAMERA_MODULE_NAME } from './cameraModule';
 
-interface OpenLensSource {
-  getOpenLens(): LensCapabilities | null;
+interface OpenStateSource {
+  isOpen(): boolean;
   subscribe(listener: () => void): Unsubscribe;
 }
 
-/** The native view fills its bounds, so it is given the largest portrait size of the frame's aspect ratio. */
-export function createCameraView({ getOpenLens, subscribe }: OpenLensSource): Camera['CameraView'] {
+/** The native view rotates and fits the picture. It is removed on close, when it would keep its last frame. */
+export function createCameraView({ isOpen, subscribe }: OpenStateSource): Camera['CameraView'] {
   const NativePreview = requireNativeView<ViewProps>(CAMERA_MODULE_NAME);
 
   return function CameraView({ style }: ComponentProps<Camera['CameraView']>): ReactElement {
-    const lens = useSyncExternalStore(subscribe, getOpenLens);
-    const [bounds, setBounds] = useState({ width: 0, height: 0 });
-    const scale = lens ? Math.min(bounds.width / lens.sensorHeight, bounds.height / lens.sensorWidth) : 0;
+    const hasPicture = useSyncExternalStore(subscribe, isOpen);
     return (
-      <View
-        testID="camera-view"
-        style={[styles.view, style]}
-        onLayout={(event) => setBounds(event.nativeEvent.layout)}
-      >
-        {lens && scale > 0 && (
-          <NativePreview
-            testID="camera-picture"
-            style={{
-              position: 'absolute',
-              width: lens.sensorHeight * scale,
-              height: lens.sensorWidth * scale,
-            }}
-          />
-        )}
+      <View style={[styles.view, style]}>
+        {hasPicture && <NativePreview testID="camera-picture" style={StyleSheet.absoluteFill} />}
       </View>
     );
   };
 }
 
 const styles = StyleSheet.create({
-  view: { alignItems: 'center', justifyContent: 'center', backgroundColor: 'black' },
+  view: { backgroundColor: 'black' },
 });
