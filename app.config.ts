@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -68,8 +68,22 @@ const config: ExpoConfig = {
   ],
 };
 
-// Reminders are local, so the push entitlement that expo-notifications adds is not needed.
-export default withEntitlementsPlist(config, (modConfig) => {
-  delete modConfig.modResults['aps-environment'];
-  return modConfig;
-});
+/** Reminders are local, so the push entitlement that expo-notifications adds is not needed. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+
+/** The engine is built and tested for 64-bit processors only. */
+const with64BitArchitectures: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (modConfig) => {
+    for (const item of modConfig.modResults) {
+      if (item.type === 'property' && item.key === 'reactNativeArchitectures') {
+        item.value = 'arm64-v8a,x86_64';
+      }
+    }
+    return modConfig;
+  });
+
+export default withoutPushEntitlement(with64BitArchitectures(config));
