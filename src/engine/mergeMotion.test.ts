@@ -164,6 +164,13 @@ describe('ghost removal', () => {
     expect(row.map((cdm2) => (cdm2 < 60 ? '#' : '.')).join('')).toMatch(/^\.*#{39,41}\.*$/);
   });
 
+  it('keeps the outline of a person who is too dark for every frame in which the wall is unclipped', async () => {
+    const merged = await mergeWalkingPerson(8, 6);
+
+    const personPixelCount = merged.getLuminances(path).filter((cdm2) => cdm2 < 30).length;
+    expect(computeRelativeError(personPixelCount, 40 * path.height)).toBeLessThan(0.05);
+  });
+
   it('does not align the frames to a moving person', async () => {
     expect(computeMaxErrorPx(await mergeWalkingPerson(60, 3), [])).toBe(0);
   });
