@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
@@ -25,18 +25,10 @@ interface MenuProps {
 /** An ellipsis button, labelled "Actions for <title>", that opens a sheet of actions. */
 export function Menu({ title, items, color }: MenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const pendingItem = useRef<MenuItem | null>(null);
-
-  function runPendingItem(): void {
-    pendingItem.current?.onPress();
-    pendingItem.current = null;
-  }
 
   function selectItem(item: MenuItem): void {
-    pendingItem.current = item;
     setIsOpen(false);
-    // iOS cannot present the dialog that an item may open until this modal is gone.
-    if (Platform.OS !== 'ios') runPendingItem();
+    item.onPress();
   }
 
   return (
@@ -47,12 +39,7 @@ export function Menu({ title, items, color }: MenuProps): ReactElement {
         accessibilityLabel={`Actions for ${title}`}
         onPress={() => setIsOpen(true)}
       />
-      <Overlay
-        isVisible={isOpen}
-        placement="bottom"
-        onRequestClose={() => setIsOpen(false)}
-        onDismiss={runPendingItem}
-      >
+      <Overlay isVisible={isOpen} placement="bottom" onRequestClose={() => setIsOpen(false)}>
         <Text variant="label" color="secondaryText" numberOfLines={2} role="heading">
           {title}
         </Text>

@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalLayer } from './ModalLayer';
 import { colors, radii, spacing } from './tokens';
 
 interface OverlayProps {
   isVisible: boolean;
   placement: 'center' | 'bottom';
-  /** Called for Android's back action and, with the `bottom` placement, for a tap outside. */
+  /** Called for the system's back action and, with the `bottom` placement, for a tap outside. */
   onRequestClose: () => void;
-  /** iOS only: called when the dismissal has ended. */
-  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -19,21 +18,12 @@ export function Overlay({
   isVisible,
   placement,
   onRequestClose,
-  onDismiss,
   children,
-}: OverlayProps): ReactElement {
+}: OverlayProps): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
+  if (!isVisible) return null;
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onRequestClose}
-      onDismiss={onDismiss}
-    >
+    <ModalLayer onRequestClose={onRequestClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         {placement === 'bottom' && (
           <Pressable
@@ -60,7 +50,7 @@ export function Overlay({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

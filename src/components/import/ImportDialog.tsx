@@ -13,7 +13,7 @@ import { ImportFailureRow } from './ImportFailureRow';
 
 const MAX_LISTED_SESSION_COUNT = 3;
 
-/** Every state is one `Dialog` element, because iOS cannot present a modal while it dismisses another. */
+/** Shows the progress of an import, then its outcome. */
 export function ImportDialog({ task }: { task: CancellableTask<void, ImportResult> }): ReactElement | null {
   const navigation = useNavigation();
   const { sessionIds, failures } = task.result ?? { sessionIds: [], failures: [] };
