@@ -1,10 +1,11 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { RenderErrorBoundary } from './components/RenderErrorBoundary';
 import { SaveFailureBanner } from './components/SaveFailureBanner';
 import { MissingSessionsDialog } from './components/sync/MissingSessionsDialog';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -15,9 +16,21 @@ import type { Services } from './services';
 import { fontAssets } from './ui/fonts';
 import { colors } from './ui/tokens';
 
-export function App({ services }: { services: Services }): ReactElement {
+interface AppProps {
+  services: Services;
+  /** Called when the sessions, or the reason why they did not load, are on screen. */
+  onReady?: () => void;
+}
+
+export function App({ services, onReady }: AppProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const { runtime, failure, retry } = useLaunch(services);
+  const canShowText = areFontsLoaded || fontError !== null;
+  const isReady = canShowText && (runtime !== null || failure !== null);
+
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
 
   const content = runtime ? (
     <RuntimeProvider runtime={runtime}>
@@ -32,7 +45,9 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
-      <SafeAreaProvider>{(areFontsLoaded || fontError) && content}</SafeAreaProvider>
+      <SafeAreaProvider>
+        {canShowText && <RenderErrorBoundary>{content}</RenderErrorBoundary>}
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

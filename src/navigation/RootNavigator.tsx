@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { RenderErrorBoundary } from '../components/RenderErrorBoundary';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { AnalysisScreen } from '../screens/analysis/AnalysisScreen';
 import { CalibrationProfilesScreen } from '../screens/calibration-profiles/CalibrationProfilesScreen';
@@ -35,12 +36,24 @@ const THEME: Theme = {
   },
 };
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26, a swipe anywhere goes back by default, which would compete with panning a map or dragging a slider.
+  fullScreenGestureEnabled: false,
+};
 const SLIDE_UP: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 
 export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ route, navigation, children }) => (
+          <RenderErrorBoundary onLeave={route.name === 'Sessions' ? undefined : () => navigation.goBack()}>
+            {children}
+          </RenderErrorBoundary>
+        )}
+      >
         <Stack.Screen name="Sessions" component={SessionsScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
