@@ -15,4 +15,7 @@ const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export const phoneHaptics: Haptics = { play: (feedback) => void PLAYERS[feedback]() };
+export const phoneHaptics: Haptics = {
+  // Feedback that the system refuses is not an error for the user.
+  play: (feedback) => void PLAYERS[feedback]().catch(() => undefined),
+};

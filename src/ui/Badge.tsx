@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon && <Icon icon={icon} size={13} color={foreground} />}
-      <Text variant="badge" color={foreground}>
+      <Text variant="badge" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -25,6 +25,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -33,4 +34,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     pointerEvents: 'none',
   },
+  label: { flexShrink: 1 },
 });

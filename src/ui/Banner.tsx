@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { radii, spacing, tones, type Tone } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -19,13 +20,14 @@ interface BannerProps {
 export function Banner({ message, tone = 'accent', icon, action }: BannerProps): ReactElement {
   const { foreground, background } = tones[tone];
   const isError = tone === 'danger';
+  useAnnouncement(isError ? message : null);
   return (
     <View role={isError ? 'alert' : undefined} style={[styles.banner, { backgroundColor: background }]}>
       <Icon icon={icon ?? (isError ? TriangleAlert : Info)} color={foreground} size={18} />
       <Text variant="footnote" color={foreground} style={styles.message}>
         {message}
       </Text>
-      {action && <Button variant="link" {...action} />}
+      {action && <Button variant="link" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -39,4 +41,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   message: { flex: 1, paddingVertical: spacing.md },
+  action: { maxWidth: '40%' },
 });

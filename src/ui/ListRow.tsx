@@ -28,7 +28,8 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const row = (
-    <View style={styles.row}>
+    // A screen reader says the label and the value of a plain row together.
+    <View accessible={!onPress && !accessory} style={styles.row}>
       {icon && <Icon icon={icon} color={iconColor} />}
       <View style={styles.labels}>
         <Text>{label}</Text>

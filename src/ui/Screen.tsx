@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_CONTENT_WIDTH, spacing } from './tokens';
 
 /** The root of a screen. Its last child handles the bottom inset: `ScreenScrollView`, `ScreenFooter` or a sheet. */
-export function Screen({ children }: { children: ReactNode }): ReactElement {
+export function Screen({ children }: { children?: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

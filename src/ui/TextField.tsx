@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -11,6 +12,10 @@ import {
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { colors, fontFamilies, MIN_TOUCH_SIZE, radii, spacing, type ColorName } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
+
+/** iOS derives the highlight from the cursor's color. Android paints `selectionColor` behind the text as it is. */
+const SELECTION_COLOR = Platform.OS === 'android' ? colors.selection : colors.accent;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -38,6 +43,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -53,7 +59,9 @@ export function TextField({
           aria-label={label}
           keyboardAppearance="dark"
           placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           maxFontSizeMultiplier={1.6}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}

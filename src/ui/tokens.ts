@@ -19,6 +19,8 @@ export const colors = {
   inverseText: '#0B0B0D',
   /** Controls and labels that lie over an image. */
   overlay: 'rgba(11, 11, 13, 0.82)',
+  /** Behind selected text. */
+  selection: 'rgba(255, 181, 71, 0.35)',
   scrim: 'rgba(0, 0, 0, 0.66)',
   transparent: 'transparent',
 } as const;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 
@@ -10,6 +10,8 @@ import { ScreenHeader } from '../ScreenHeader';
 /** Replaces a screen whose session was deleted while it was open. */
 export function MissingSessionScreen(): ReactElement {
   const navigation = useNavigation();
+  // A screen that deletes its own session stays visible while it slides away.
+  if (!useIsFocused()) return <Screen />;
   return (
     <Screen>
       <ScreenHeader title="Session" />

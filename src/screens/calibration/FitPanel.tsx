@@ -33,7 +33,8 @@ export function FitPanel({ session, calibration, diagnostics, onEditPoint }: Fit
   const notice = describeFit(diagnostics);
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* By default, the scroll view would take the first tap on Save in the profile dialog to close the keyboard. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {points.length === 0 ? (
           <Column gap="xs" style={styles.introduction}>
             <Text variant="headline">No meter points yet</Text>

@@ -78,6 +78,7 @@ function FramePicture({ session, frame }: { session: Session; frame: Frame }): R
     <Image
       source={{ uri }}
       resizeMode="contain"
+      accessible
       aria-label={`Frame ${frame.index + 1}`}
       style={layout.fill}
     />

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { addSession } from '../../../test/support/addSession';
 import { createTestServices } from '../../../test/support/createTestServices';
@@ -31,6 +32,28 @@ async function renderList() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('SessionsScreen', () => {
+  it('leaves multi-select on the Android back action', async () => {
+    await renderList();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await fireEvent(screen.getByRole('button', { name: /^Lobby, / }), 'longPress');
+    const [, handleBack] = addBackListener.mock.lastCall;
+
+    const isHandled = await act(async () => handleBack());
+
+    expect(isHandled).toBe(true);
+    expect(screen.queryByText('1 selected')).toBeNull();
+  });
+
+  it('opens a dialog from the menu of a row', async () => {
+    await renderList();
+    await fireEvent.press(screen.getByRole('button', { name: 'Actions for Lobby' }));
+
+    await fireEvent.press(screen.getByRole('menuitem', { name: 'Rename' }));
+
+    expect(screen.getByRole('heading', { name: 'Rename session' })).toBeOnTheScreen();
+  });
+
   it('re-renders only the renamed row', async () => {
     const { runtime, renderRow } = await renderList();
 
