@@ -5,8 +5,10 @@ import path from 'node:path';
 import {
   createDng,
   createField,
+  createIccProfile,
   createJpeg,
   createTextField,
+  DISPLAY_P3_COLORANTS,
   encodeLosslessJpeg,
   encodeRadiance,
   exposeMosaic,
@@ -61,6 +63,7 @@ function createJpegSeeds(): Buffer[] {
   };
   return [
     createJpeg(scene, size),
+    createJpeg(scene, { ...size, iccChunks: [createIccProfile(DISPLAY_P3_COLORANTS)] }),
     createJpeg(scene, { ...size, byteOrder: 'littleEndian', orientation: 6, exifTags }),
   ];
 }

@@ -62,6 +62,8 @@ export interface JpegSettings extends FrameSettings {
   /** 1 to 100. */
   quality: number;
   hasExif: boolean;
+  /** An ICC profile, one chunk per segment. It relabels the samples without converting them. */
+  iccChunks: Buffer[];
 }
 
 export type DngOptions = Partial<DngSettings>;
@@ -132,7 +134,7 @@ export function resolveDngOptions(options: DngOptions): DngSettings {
 }
 
 export function resolveJpegOptions(options: JpegOptions): JpegSettings {
-  return { ...FRAME_DEFAULTS, toneCurve: 'phone', quality: 95, hasExif: true, ...options };
+  return { ...FRAME_DEFAULTS, toneCurve: 'phone', quality: 95, hasExif: true, iccChunks: [], ...options };
 }
 
 /** ISO 12232: D65 white of luminance L gives a green signal of L · ISO · t / (120 · N²). */

@@ -3,6 +3,7 @@ export * from './bracket';
 export * from './color';
 export * from './dng';
 export * from './frameOptions';
+export * from './iccProfile';
 export * from './jpeg';
 export * from './losslessJpeg';
 export * from './noise';

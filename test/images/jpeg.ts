@@ -4,6 +4,7 @@ import { encode } from 'jpeg-js';
 import { encodeSrgb } from './color';
 import { createRootFields } from './exif';
 import { getSignalPerCdm2, resolveJpegOptions, type JpegOptions, type JpegSettings } from './frameOptions';
+import { encodeIccSegments } from './iccProfile';
 import { createNormalSource } from './noise';
 import { createPixelMapping, createSceneSampler, getStoredSize, type Scene } from './scene';
 import { encodeTiff } from './tiff';
@@ -70,6 +71,7 @@ export function createJpeg(scene: Scene, options: JpegOptions = {}): Buffer {
   return Buffer.concat([
     jpeg.subarray(0, START_OF_IMAGE_SIZE),
     encodeExifSegment(settings),
+    ...encodeIccSegments(settings.iccChunks),
     jpeg.subarray(START_OF_IMAGE_SIZE),
   ]);
 }

@@ -14,6 +14,7 @@ export const Tag = {
   RowsPerStrip: 278,
   StripByteCounts: 279,
   PlanarConfiguration: 284,
+  PrimaryChromaticities: 319,
   TileWidth: 322,
   TileLength: 323,
   TileOffsets: 324,
