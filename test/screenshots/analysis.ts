@@ -41,6 +41,9 @@ async function tapButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name }).tap();
 }
 
+// Each test renders the map in software many times.
+test.slow();
+
 test('picker, loading and load failure', async ({ app, page, saveScreenshot }) => {
   const session = await app.addSession({ name: NAME });
   await app.storage.fileSystem.writeFile(getHdrImage({ ...session, hdrPath: session.hdrPath! }).hdrPath, '');
@@ -60,7 +63,7 @@ test('picker, loading and load failure', async ({ app, page, saveScreenshot }) =
 
 test('scale and readout', async ({ app, page, touch, saveScreenshot }) => {
   const { analysis } = await openAnalysis(app, touch, { calibrationId: 'calibration' });
-  await analysis.tapPixels({ x: 900, y: 720 });
+  await analysis.tapPixels({ x: 870, y: 590 });
   await expect(analysis.readout).toBeVisible();
   await saveScreenshot('analysis-readout', ['small', 'landscape']);
   await analysis.waitForSheet();

@@ -10,7 +10,7 @@ import { useLocale } from '../RuntimeContext';
 import { RampBar } from './RampBar';
 
 export const LEGEND_BAR_HEIGHT = 8;
-const TICK_SPACING = 56;
+const MIN_TICK_SPACING = 56;
 const MAX_FONT_SIZE_MULTIPLIER = 1.15;
 /** The width of a tabular digit of a tick label, rounded up. */
 const DIGIT_WIDTH = 8;
@@ -25,7 +25,8 @@ interface LegendProps {
 export function Legend({ colorScale, axis = colorScale }: LegendProps): ReactElement {
   const locale = useLocale();
   const [{ width }, handleLayout] = useLayoutSize();
-  const ticks = width === 0 ? [] : getLuminanceTicks(axis, Math.max(Math.floor(width / TICK_SPACING), 2));
+  const tickSpacing = Math.max(MIN_TICK_SPACING, (formatCompact(axis.max, locale).length + 2) * DIGIT_WIDTH);
+  const ticks = width === 0 ? [] : getLuminanceTicks(axis, Math.max(Math.floor(width / tickSpacing), 2));
   return (
     <View testID="legend" onLayout={handleLayout} aria-hidden>
       <RampBar colorScale={colorScale} axis={axis} height={LEGEND_BAR_HEIGHT} />

@@ -12,7 +12,7 @@ export interface MapLayout {
 /** Points per image pixel at the highest zoom. */
 const MAX_SCALE = 40;
 /** The image fills the visible area at first if that enlarges it by no more than this factor. */
-const MAX_FILL_RATIO = 1.8;
+const MAX_FILL_RATIO = 1.85;
 const DOUBLE_TAP_ZOOM_FACTOR = 4;
 
 function clampNumber(value: number, min: number, max: number): number {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatStatistic, type StatisticName } from '../../domain/describeStatistics';
 import { formatPercent } from '../../domain/formatNumber';
@@ -12,6 +12,8 @@ import { useLocale } from '../RuntimeContext';
 
 /** The four main values fit a small phone in the large font up to this many characters in all. */
 const MAX_LARGE_TEXT_LENGTH = 22;
+/** Longer values take two rows. */
+const MAX_SINGLE_ROW_TEXT_LENGTH = 31;
 
 interface StatisticsGridProps {
   /** Uncalibrated. */
@@ -30,16 +32,18 @@ export function StatisticsGrid({ statistics, factorK, meanLabel }: StatisticsGri
     { label: 'Min', value: format('min') },
     { label: 'Max', value: format('max') },
   ];
-  const isCompact = mainValues.map(({ value }) => value).join('').length > MAX_LARGE_TEXT_LENGTH;
+  const textLength = mainValues.map(({ value }) => value).join('').length;
 
   return (
     <Column gap="sm">
       <Row isSpread isWrapping>
         {mainValues.map(({ label, value }) => (
-          <Stat key={label} label={label} value={value} isCompact={isCompact} />
+          <View key={label} style={textLength > MAX_SINGLE_ROW_TEXT_LENGTH && styles.halfWidth}>
+            <Stat label={label} value={value} isCompact={textLength > MAX_LARGE_TEXT_LENGTH} />
+          </View>
         ))}
       </Row>
-      <Row isWrapping style={styles.details}>
+      <View style={styles.details}>
         <Detail label="Std. dev." value={format('standardDeviation')} />
         <Detail label="5th pct." value={format('percentile5')} />
         <Detail label="95th pct." value={format('percentile95')} />
@@ -51,7 +55,7 @@ export function StatisticsGrid({ statistics, factorK, meanLabel }: StatisticsGri
         {tooDarkFraction > 0 && (
           <Detail label="Too dark" value={formatPercent(tooDarkFraction, locale)} isWarning />
         )}
-      </Row>
+      </View>
     </Column>
   );
 }
@@ -78,6 +82,7 @@ function Detail({
 }
 
 const styles = StyleSheet.create({
-  details: { columnGap: 0, rowGap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  halfWidth: { width: '45%' },
   detail: { minWidth: '33%', paddingRight: spacing.xs },
 });

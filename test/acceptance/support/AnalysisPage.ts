@@ -103,6 +103,7 @@ export class AnalysisPage {
     await this.page.waitForTimeout(FLING_TIMEOUT_MS);
     await this.touch.release();
     await expect(handle).toHaveAttribute('aria-valuetext', distance < 0 ? 'Fully open' : 'Collapsed');
+    await getPointInside(handle);
   }
 
   /** Returns the color on screen at a viewport position, as `#rrggbb`. */
