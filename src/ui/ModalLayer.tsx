@@ -13,7 +13,8 @@ interface ModalLayerProps {
 
 /**
  * iOS presents one view controller at a time. A `Modal` that opens over another one, the share sheet or the document
- * picker never appears, and still blocks touches. A view on the window has no such limit.
+ * picker never appears, and still blocks touches. A view on the window has no such limit, but it also covers a system
+ * sheet that opens later, so it must be unmounted before one is shown.
  */
 function WindowLayer({ onRequestClose, children }: ModalLayerProps): ReactElement {
   // A field below the layer would keep the focus, and its keyboard would cover the layer.

@@ -6,6 +6,8 @@ import { useServices } from '../RuntimeContext';
 import { useCancellableTask, type CancellableTask } from '../useCancellableTask';
 
 export interface ExportTask<Request> extends CancellableTask<Request, ExportFile> {
+  /** True while the share sheet is open. A dialog must hide meanwhile, or it covers the sheet on iOS. */
+  isSharing: boolean;
   share(file: ExportFile): void;
 }
 
@@ -19,6 +21,7 @@ export function useExport<Request>(
   return {
     ...task,
     error: task.error ?? (task.result ? sharing.error : null),
+    isSharing: sharing.isPending,
     share: (file) => sharing.mutate(file),
   };
 }

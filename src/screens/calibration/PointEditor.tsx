@@ -6,8 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FailureBanner } from '../../components/FailureBanner';
 import { NumberField } from '../../components/NumberField';
+import { useMeasurement } from '../../components/regions/useMeasurement';
 import { useRuntime } from '../../components/RuntimeContext';
+import { RepairBanner } from '../../components/sessions/RepairBanner';
 import { describeSpotRejection } from '../../domain/calibration/spot';
+import { isFileDamaged } from '../../domain/errors/AppError';
 import { formatLuminance } from '../../domain/formatNumber';
 import { parsePositiveNumber } from '../../domain/parseNumber';
 import type { ReadySession } from '../../domain/records/session';
@@ -21,7 +24,6 @@ import { ToggleRow } from '../../ui/ToggleRow';
 import { spacing } from '../../ui/tokens';
 import { saveCalibrationPoint } from '../../workflows/calibration/calibrationActions';
 import { getHdrImage } from '../../workflows/storagePaths';
-import { useMeasurement } from '../../components/regions/useMeasurement';
 import { SpotSizeControl } from './SpotSizeControl';
 import type { PointDraft } from './usePointDraft';
 
@@ -48,6 +50,7 @@ export function PointEditor({ session, draft, onChange, onClose }: PointEditorPr
       saveCalibrationPoint(runtime, session, { id, x, y, radiusPx, isExcluded, meterCdm2 }),
     onSuccess: (isSaved) => (isSaved ? onClose() : haptics.play('error')),
   });
+  const error = save.error ?? measurement.error;
 
   function submitPoint(): void {
     setIsSubmitted(true);
@@ -77,7 +80,7 @@ export function PointEditor({ session, draft, onChange, onClose }: PointEditorPr
         )}
       </Row>
       {rejection !== null && <Banner tone="danger" message={rejection} />}
-      <FailureBanner error={save.error ?? measurement.error} />
+      {isFileDamaged(error) ? <RepairBanner sessionId={session.id} /> : <FailureBanner error={error} />}
       <NumberField
         label="Meter reading"
         unit="cd/m²"

@@ -7,7 +7,9 @@ import { FailureBanner } from '../../components/FailureBanner';
 import { useRuntime } from '../../components/RuntimeContext';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { MissingSessionScreen } from '../../components/sessions/MissingSessionScreen';
+import { RepairBanner } from '../../components/sessions/RepairBanner';
 import { TaskProgress } from '../../components/TaskProgress';
+import { isFileDamaged } from '../../domain/errors/AppError';
 import type { ExportKind } from '../../domain/records/exportJob';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -39,7 +41,11 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): Reac
     </>
   ) : (
     <>
-      <FailureBanner error={task.error} />
+      {sessions.length === 1 && isFileDamaged(task.error) ? (
+        <RepairBanner sessionId={sessions[0]!.id} />
+      ) : (
+        <FailureBanner error={task.error} />
+      )}
       <Button
         label={task.error ? 'Try again' : 'Export'}
         icon={Share}

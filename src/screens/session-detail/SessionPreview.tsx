@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Aperture from 'lucide-react-native/icons/aperture';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../components/RuntimeContext';
+import { RepairBanner } from '../../components/sessions/RepairBanner';
 import { useUnmergedPreview } from '../../components/sessions/useFramePreview';
 import type { Session } from '../../domain/records/session';
 import { Icon } from '../../ui/Icon';
@@ -15,8 +16,6 @@ const WINDOW_HEIGHT_SHARE = 0.42;
 
 /** The tone-mapped HDR, which opens Analysis, or the middle frame until there is one. */
 export function SessionPreview({ session }: { session: Session }): ReactElement {
-  const { fileSystem } = useServices();
-  const navigation = useNavigation();
   const frameUri = useUnmergedPreview(session, 'full');
   const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
 
@@ -30,15 +29,24 @@ export function SessionPreview({ session }: { session: Session }): ReactElement 
       </View>
     );
   }
+  return <HdrPreview sessionId={session.id} height={height} />;
+}
+
+function HdrPreview({ sessionId, height }: { sessionId: string; height: number }): ReactElement {
+  const { fileSystem } = useServices();
+  const navigation = useNavigation();
+  const [isDamaged, setIsDamaged] = useState(false);
+  if (isDamaged) return <RepairBanner sessionId={sessionId} />;
   return (
     <Touchable
       accessibilityLabel="HDR preview"
       accessibilityHint="Opens the luminance map"
-      onPress={() => navigation.navigate('Analysis', { sessionId: session.id })}
+      onPress={() => navigation.navigate('Analysis', { sessionId })}
       style={[styles.frame, { height }]}
     >
       <Image
-        source={{ uri: fileSystem.getUri(getPreviewPaths(session.id).toneMappedPath) }}
+        source={{ uri: fileSystem.getUri(getPreviewPaths(sessionId).toneMappedPath) }}
+        onError={() => setIsDamaged(true)}
         style={StyleSheet.absoluteFill}
       />
     </Touchable>
