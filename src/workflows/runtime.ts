@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import type { FileSystem } from '../services/fileSystem';
 import { PersistedStore } from '../store/PersistedStore';
 import { CaptureController } from './capture/CaptureController';
 import { SharedCamera } from './capture/SharedCamera';
@@ -28,9 +29,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const store = await PersistedStore.load(services.database);
   const context = { services, store };
 
-  await services.fileSystem.remove(TEMPORARY_DIRECTORY);
-  await services.fileSystem.createDirectory(TEMPORARY_DIRECTORY);
-  await services.fileSystem.createDirectory(SESSIONS_DIRECTORY);
+  await prepareDirectories(services.fileSystem);
   await recoverSessions(context);
 
   const processing = new ProcessingQueue(context);
@@ -56,4 +55,13 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   }
 
   return { ...context, processing, sharedCamera, capture, timeLapseRunner, seriesMeasurer, sync, dispose };
+}
+
+/** Empties the temporary directory without replacing it, because a full volume cannot create a directory. */
+async function prepareDirectories(fileSystem: FileSystem): Promise<void> {
+  await fileSystem.createDirectory(SESSIONS_DIRECTORY);
+  await fileSystem.createDirectory(TEMPORARY_DIRECTORY);
+  for (const { name } of await fileSystem.listDirectory(TEMPORARY_DIRECTORY)) {
+    await fileSystem.remove(`${TEMPORARY_DIRECTORY}/${name}`);
+  }
 }

@@ -6,6 +6,7 @@ import { startTestRuntime } from '../../../test/support/startTestRuntime';
 import { createTimestamp } from '../../domain/dateTime';
 import { startRuntime } from '../runtime';
 import { purgeSessions } from './purgeSessions';
+import { restoreSessions } from './sessionActions';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -28,6 +29,25 @@ describe('Recently deleted', () => {
 
   it('removes a session after 30 days', async () => {
     expect(await launchAfterDeletion(30.1)).toEqual({ hasRecord: false, hasFiles: false });
+  });
+});
+
+describe('purgeSessions', () => {
+  it('lets none of its sessions be restored once it has started', async () => {
+    const runtime = await startTestRuntime();
+    const { store } = runtime;
+    for (const index of [0, 1]) {
+      store.setRecord(
+        'sessions',
+        createShotSession(createSeries(2), index, 100, { deletedAt: createTimestamp() }),
+      );
+    }
+
+    const purge = purgeSessions(runtime, ['shot-0', 'shot-1']);
+    restoreSessions(store, ['shot-1']);
+
+    expect(store.getRecord('sessions', 'shot-1').deletedAt).not.toBeNull();
+    await purge;
   });
 });
 

@@ -1,5 +1,7 @@
 import { createTimestamp } from '../../domain/dateTime';
+import { hasErrorCode } from '../../domain/errors/AppError';
 import type { Session } from '../../domain/records/session';
+import type { PersistedStore } from '../../store/PersistedStore';
 import { DELETED_SESSIONS_KEY } from '../../store/schema';
 import { deleteSessionRecords } from '../../store/sessionRecords';
 import { deleteEmptyTimeLapse } from '../../store/timeLapseRecords';
@@ -23,16 +25,11 @@ export async function purgeSessions(
   { services, store, processing }: PurgeContext,
   sessionIds: string[],
 ): Promise<void> {
-  for (const id of sessionIds) {
-    const session = store.getRecord('sessions', id);
-    if (!session) continue;
-    store.updateRecord('sessions', id, {
-      isPurging: true,
-      deletedAt: session.deletedAt ?? createTimestamp(),
-    });
-    await store.flushChanges();
-    await processing.waitForSession(id);
-    await services.fileSystem.remove(getSessionDirectory(id));
+  const sessions = sessionIds.flatMap((id) => store.getRecord('sessions', id) ?? []);
+  await markForPurge(store, sessions);
+  for (const session of sessions) {
+    await processing.waitForSession(session.id);
+    await services.fileSystem.remove(getSessionDirectory(session.id));
     deleteSessionRecords(store, session);
     // A shot that Stop discards was never in Recently deleted, and its time-lapse stays.
     if (session.timeLapseId !== null && session.deletedAt !== null)
@@ -48,4 +45,18 @@ export async function purgeExpiredSessions(context: PurgeContext): Promise<void>
     .filter((session) => session.isPurging || getRetentionDaysLeft(session) <= 0)
     .map((session) => session.id);
   await purgeSessions(context, expiredIds);
+}
+
+async function markForPurge(store: PersistedStore, sessions: Session[]): Promise<void> {
+  store.runTransaction(() => {
+    for (const { id, deletedAt } of sessions) {
+      store.updateRecord('sessions', id, { isPurging: true, deletedAt: deletedAt ?? createTimestamp() });
+    }
+  });
+  try {
+    await store.flushChanges();
+  } catch (error) {
+    // On a full volume, the database cannot be written until the files are removed.
+    if (!hasErrorCode(error, 'storageFull')) throw error;
+  }
 }
