@@ -3,7 +3,6 @@ import { isFileDamaged, throwIfAborted } from '../../domain/errors/AppError';
 import type { ImageSummary } from '../../domain/measurement';
 import { resolveColorScale } from '../../domain/records/mapSettings';
 import { hasOriginals, type Session } from '../../domain/records/session';
-import type { HdrEngine } from '../../services/hdrEngine';
 import type { TaskOptions } from '../../services/task';
 import { getMapSettings } from '../../store/queries';
 import type { WorkflowContext } from '../context';
@@ -35,17 +34,10 @@ export async function processSession(
   options: TaskOptions,
 ): Promise<void> {
   const { store, services } = context;
-  const mergedSession = (await needsMerge(services.engine, session))
-    ? await mergeFrames(context, session, createSubtask(options, 0, MERGE_PROGRESS_SHARE))
-    : (session as MergedSession);
-  const summary = await renderPreviews(
-    context,
-    mergedSession,
-    createSubtask(options, MERGE_PROGRESS_SHARE, 1),
-  );
+  const summary = await buildImages(context, session, options);
   throwIfAborted(options.signal);
 
-  await writeRecoveryFile(context, store.getRecord('sessions', session.id) ?? mergedSession);
+  await writeRecoveryFile(context, store.getRecord('sessions', session.id) ?? session);
   if (!session.keepOriginals) {
     await services.fileSystem.remove(getSessionPath(session.id, FRAMES_DIRECTORY));
   }
@@ -53,17 +45,21 @@ export async function processSession(
   store.updateRecord('sessions', session.id, { state: 'ready', summary, sizeBytes, interruptionCount: 0 });
 }
 
-/** True if the session has no HDR yet, or has a damaged one that its originals can replace. */
-async function needsMerge(engine: HdrEngine, session: Session): Promise<boolean> {
-  if (session.hdrPath === null) return true;
-  if (!hasOriginals(session)) return false;
-  try {
-    await engine.openImage({ image: getHdrImage({ ...session, hdrPath: session.hdrPath }) });
-    return false;
-  } catch (error) {
-    if (isFileDamaged(error)) return true;
-    throw error;
+/** Merges the frames if the session has no HDR yet, or a damaged one that its originals can replace. */
+async function buildImages(
+  context: WorkflowContext,
+  session: Session,
+  options: TaskOptions,
+): Promise<ImageSummary> {
+  if (session.hdrPath !== null) {
+    try {
+      return await renderPreviews(context, { ...session, hdrPath: session.hdrPath }, options);
+    } catch (error) {
+      if (!isFileDamaged(error) || !hasOriginals(session)) throw error;
+    }
   }
+  const mergedSession = await mergeFrames(context, session, createSubtask(options, 0, MERGE_PROGRESS_SHARE));
+  return renderPreviews(context, mergedSession, createSubtask(options, MERGE_PROGRESS_SHARE, 1));
 }
 
 async function mergeFrames(
