@@ -1,4 +1,14 @@
-import { createExposureSeries, getLuminance, NO_NOISE, type Rgb } from '../../test/images';
+import path from 'node:path';
+
+import {
+  convertRadianceToScene,
+  createExposureSeries,
+  getLuminance,
+  NO_NOISE,
+  readRadiance,
+  renderScene,
+  type Rgb,
+} from '../../test/images';
 import { addRectangle, createTexturedScene } from '../../test/images/testScenes';
 import { computeRelativeError, listPixels, mergeScene } from '../../test/support/mergeSupport';
 
@@ -18,6 +28,7 @@ describe('luminance', () => {
     ['red', [900, 20, 20]],
     ['green', [20, 900, 20]],
     ['blue', [20, 20, 900]],
+    ['blue beyond sRGB', [60, -50, 900]],
   ])('measures the CIE Y of saturated %s', async (_, color) => {
     const merged = await mergeScene(() => color, { exposuresSec });
 
@@ -105,6 +116,29 @@ describe('luminance', () => {
 
     const besideEdge = merged.getLuminances({ x: center.x - 3, y: center.y + 2, width: 3, height: 12 });
     expect(Math.max(...besideEdge.map((cdm2) => computeRelativeError(cdm2, 10)))).toBeLessThan(0.2);
+  });
+
+  it('makes no pixel of the office much darker than the darkest point around it', async () => {
+    const office = convertRadianceToScene(
+      readRadiance(path.join(__dirname, '../../test/fixtures/scenes/office-wide.hdr')),
+    );
+    const size = { width: office.width / 2, height: office.height / 2 };
+    const { pixels } = renderScene(office, size);
+    const getSceneCdm2 = ({ x, y }: { x: number; y: number }) => {
+      const offset = 3 * (y * size.width + x);
+      return getLuminance([pixels[offset]!, pixels[offset + 1]!, pixels[offset + 2]!]);
+    };
+
+    const merged = await mergeScene(office, { ...size, exposuresSec: createExposureSeries(1 / 4000, 6) });
+
+    const undershoots = listPixels({ x: 2, y: 2, width: size.width - 4, height: size.height - 4 })
+      .filter((pixel) => merged.getLuminance(pixel.x, pixel.y) < getSceneCdm2(pixel) / 2)
+      .filter(({ x, y }) =>
+        listPixels({ x: x - 2, y: y - 2, width: 5, height: 5 }).every(
+          (neighbor) => merged.getLuminance(x, y) < getSceneCdm2(neighbor) / 2,
+        ),
+      );
+    expect(undershoots).toEqual([]);
   });
 });
 
