@@ -28,11 +28,19 @@ describe('luminance', () => {
     ['red', [900, 20, 20]],
     ['green', [20, 900, 20]],
     ['blue', [20, 20, 900]],
-    ['blue beyond sRGB', [60, -50, 900]],
   ])('measures the CIE Y of saturated %s', async (_, color) => {
     const merged = await mergeScene(() => color, { exposuresSec });
 
     expect(computeRelativeError(merged.getMeanLuminance(center), getLuminance(color))).toBeLessThan(0.01);
+  });
+
+  it('does not take a surface of deep blue for a color fringe', async () => {
+    const deepBlue: Rgb = [60, -50, 900];
+
+    const merged = await mergeScene(() => deepBlue, { exposuresSec });
+
+    // The file's mantissa step follows the blue channel, and is 9% of this luminance.
+    expect(computeRelativeError(merged.getMeanLuminance(center), getLuminance(deepBlue))).toBeLessThan(0.05);
   });
 
   it.each(['RGGB', 'BGGR', 'GRBG', 'GBRG'] as const)(
