@@ -23,7 +23,9 @@ const MISS_REASONS: Partial<Record<ErrorCode, string>> = {
 
 /** Formats a remaining time, rounded up: "4:18", "2:04:18", or "3 d 2 h" from one day on. */
 export function formatCountdown(remainingMs: number): string {
-  const duration = Duration.fromObject({ seconds: Math.max(Math.ceil(remainingMs / 1000), 0) });
+  const seconds = Math.max(Math.ceil(remainingMs / 1000), 0);
+  // A fixed locale keeps Latin digits, as in every other number of the app.
+  const duration = Duration.fromObject({ seconds }, { locale: 'en-US' });
   if (duration.as('days') >= 1) return duration.toFormat("d 'd' h 'h'");
   return duration.toFormat(duration.as('hours') >= 1 ? 'h:mm:ss' : 'm:ss');
 }

@@ -101,9 +101,11 @@ function Stepper({ label, value, getResult, onChange }: StepperProps): ReactElem
 
   return (
     <Row gap="xs">
-      <Text style={layout.fill}>{label}</Text>
+      <Text maxFontSizeMultiplier={1.4} style={layout.fill}>
+        {label}
+      </Text>
       {renderButton(-1)}
-      <Text variant="headline" isCentered aria-live="polite" style={styles.value}>
+      <Text variant="headline" isCentered aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.value}>
         {value}
       </Text>
       {renderButton(1)}

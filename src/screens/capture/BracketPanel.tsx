@@ -29,8 +29,10 @@ export function BracketPanel({ state, lens, onEdit }: BracketPanelProps): ReactE
     <View style={styles.panel}>
       <Row gap="xs" style={styles.heading}>
         <Row isWrapping aria-live="polite" style={[layout.fill, styles.labels]}>
-          <Text variant="headline">{title}</Text>
-          <Text variant="footnote" color="secondaryText">
+          <Text variant="headline" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          <Text variant="footnote" color="secondaryText" maxFontSizeMultiplier={1.4} style={layout.shrink}>
             {detail}
           </Text>
         </Row>

@@ -80,7 +80,13 @@ function EmptyLadder({ message }: { message: string | undefined }): ReactElement
           <View key={index} style={[styles.step, styles.bar]} />
         ))}
       </View>
-      <Text variant="caption" color="secondaryText" isCentered style={styles.message}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        isCentered
+        maxFontSizeMultiplier={1.4}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>

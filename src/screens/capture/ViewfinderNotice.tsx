@@ -44,7 +44,7 @@ export function ViewfinderNotice({
   if (shortfall) return <WideBanner icon={TriangleAlert} message={shortfall} />;
   return (
     <View style={styles.hint}>
-      <Text variant="footnote" isCentered>
+      <Text variant="footnote" isCentered maxFontSizeMultiplier={1.3}>
         Use a tripod and keep the phone still
       </Text>
     </View>

@@ -33,6 +33,7 @@ export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLa
           data={sessionIds}
           keyExtractor={(sessionId) => sessionId}
           renderItem={({ item }) => <ShotRow sessionId={item} timeLapseName={timeLapse.name} />}
+          keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={<DetailOverview timeLapse={timeLapse} summary={summary} />}
           ListEmptyComponent={

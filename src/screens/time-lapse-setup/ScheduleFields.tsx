@@ -4,13 +4,14 @@ import { NumberField } from '../../components/NumberField';
 import { formatDuration } from '../../domain/dateTime';
 import type { TimeLapseForm, TimeLapseFormResult } from '../../domain/timeLapseForm';
 import { Card } from '../../ui/Card';
-import { Column, layout, Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
+/** A longer unit needs a wider field to leave the same room for the number. */
 const INTERVAL_FIELDS = [
-  { name: 'hours', label: 'Hours', unit: 'h' },
-  { name: 'minutes', label: 'Minutes', unit: 'min' },
-  { name: 'seconds', label: 'Seconds', unit: 's' },
+  { name: 'hours', label: 'Hours', unit: 'h', flex: 1 },
+  { name: 'minutes', label: 'Minutes', unit: 'min', flex: 1.2 },
+  { name: 'seconds', label: 'Seconds', unit: 's', flex: 1 },
 ] as const;
 
 interface ScheduleFieldsProps {
@@ -44,7 +45,7 @@ export function ScheduleFields({
           Interval
         </Text>
         <Row>
-          {INTERVAL_FIELDS.map(({ name, label, unit }) => (
+          {INTERVAL_FIELDS.map(({ name, label, unit, flex }) => (
             <NumberField
               key={name}
               label={label}
@@ -54,7 +55,7 @@ export function ScheduleFields({
               placeholder="0"
               value={form[name]}
               onChangeText={(text) => onChange({ [name]: text })}
-              style={layout.fill}
+              style={{ flex }}
             />
           ))}
         </Row>
