@@ -3,6 +3,7 @@ import type { Locale } from '../locale';
 import type { ExportKind } from '../records/exportJob';
 import { getTotalSizeBytes, hasOriginals, type Session } from '../records/session';
 import type { SessionRecords } from '../sessionFile';
+import { hasGlareRating } from './glareTable';
 
 export interface ExportChoice {
   kind: ExportKind;
@@ -18,6 +19,7 @@ export function listExportChoices(allRecords: SessionRecords[], locale: Locale):
   const calibratedCount = allRecords.filter((records) => records.calibration !== null).length;
   const regionCount = allRecords.flatMap((records) => records.regions).length;
   const pointCount = allRecords.flatMap((records) => records.calibrationPoints).length;
+  const ratingCount = allRecords.filter(hasGlareRating).length;
   return [
     {
       kind: 'falseColorPng',
@@ -40,8 +42,8 @@ export function listExportChoices(allRecords: SessionRecords[], locale: Locale):
     {
       kind: 'csv',
       label: 'Measurements CSV',
-      description: describeMeasurements(regionCount, pointCount),
-      isAvailable: regionCount + pointCount > 0,
+      description: describeMeasurements(regionCount, pointCount, ratingCount),
+      isAvailable: regionCount + pointCount + ratingCount > 0,
     },
     {
       kind: 'sessionZip',
@@ -67,12 +69,13 @@ function describeCalibratedHdr(calibratedCount: number, sessionCount: number): s
     : `Only for ${formatCount(calibratedCount, 'calibrated session')}`;
 }
 
-function describeMeasurements(regionCount: number, pointCount: number): string {
+function describeMeasurements(regionCount: number, pointCount: number, ratingCount: number): string {
   const parts = [
     regionCount > 0 && formatCount(regionCount, 'region'),
     pointCount > 0 && formatCount(pointCount, 'meter reading'),
+    ratingCount > 0 && formatCount(ratingCount, 'glare rating'),
   ];
-  return parts.filter(Boolean).join(' and ') || 'Needs a saved region or meter reading';
+  return parts.filter(Boolean).join(', ') || 'Needs a saved region or meter reading';
 }
 
 function describeSessionZip(sessions: Session[]): string {

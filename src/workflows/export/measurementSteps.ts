@@ -14,6 +14,7 @@ import type { WorkflowContext } from '../context';
 import { getHdrImage } from '../storagePaths';
 import type { ExportStep } from './createExportFile';
 import { createCsvStep } from './exportSteps';
+import { measureGlareRows } from './measureGlareRows';
 
 /** Returns one step per CSV table. Each table holds the rows of all the sessions. */
 export function createMeasurementSteps(
@@ -34,6 +35,9 @@ export function createMeasurementSteps(
       allRecords.flatMap((records) =>
         records.calibrationPoints.map((point) => createCalibrationPointRow(records, point)),
       ),
+    ),
+    createCsvStep(services, getExportFileName(subject, ' glare.csv'), (options) =>
+      measureGlareRows(context, sessions, options),
     ),
   ];
 }
