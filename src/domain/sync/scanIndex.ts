@@ -32,7 +32,8 @@ export function hasSessionFile(index: ScanIndex, directory: CloudPath): boolean 
  * every session is in its own directory, otherwise all.
  */
 export function getDirectoriesToIdentify(listing: CloudListing, states: SyncState[]): CloudPath[] {
-  const index = indexListing(listing);
+  const sessionFiles = listing.files.filter(({ path }) => path.endsWith(SESSION_FILE_NAME));
+  const index = indexListing({ ...listing, files: sessionFiles });
   const isAnyDisplaced = states.some(
     (state) => state.revision !== null && !hasSessionFile(index, state.directory),
   );

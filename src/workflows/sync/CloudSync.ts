@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../../services/task';
 import { getSettings, updateSettings } from '../../store/queries';
 import type { WorkflowContext } from '../context';
 import { addDeletionListener } from './addDeletionListener';
+import { hasUnsyncedEdit } from './localSessions';
 import { applyScan, runSyncPass } from './runSyncPass';
 
 /** Edits within this time share one scan. */
@@ -56,6 +57,9 @@ export class CloudSync {
       store.addRecordListener('calibrations', null, handleEdit),
       store.addRecordListener('calibrationPoints', null, handleEdit),
       store.addRecordListener('regions', null, handleEdit),
+      store.addRecordListener('mapSettings', null, (_, id) => {
+        if (getSettings(store).syncEnabled && hasUnsyncedEdit(store, id)) handleEdit();
+      }),
     ];
     void this.scan();
   }

@@ -1,7 +1,9 @@
 import { throwIfAborted } from '../../domain/errors/AppError';
 import type { SyncState } from '../../domain/records/syncState';
 import { serializeSessionFile, SESSION_FILE_NAME } from '../../domain/sessionFile';
+import type { CloudPath } from '../../domain/sync/cloudListing';
 import type { SyncDecision } from '../../domain/sync/planSync';
+import type { CloudDirectory } from '../../services/cloudDirectory';
 import { getSessionRecords } from '../../store/sessionRecords';
 import type { WorkflowContext } from '../context';
 import { FRAMES_DIRECTORY, getSessionPath } from '../storagePaths';
@@ -13,11 +15,10 @@ export async function writeCloudCopy(
   { state, filePaths, newDirectory }: Extract<SyncDecision, { kind: 'upload' }>,
   signal: AbortSignal,
 ): Promise<void> {
-  const directory = newDirectory ?? state.directory;
-  if (newDirectory !== null) {
-    await cloudDirectory.moveDirectory(state.directory, newDirectory);
-    store.updateRecord('syncStates', state.id, { directory });
-  }
+  const isRenamed =
+    newDirectory !== null && (await renameDirectory(cloudDirectory, state.directory, newDirectory));
+  const directory = isRenamed ? newDirectory : state.directory;
+  store.updateRecord('syncStates', state.id, { directory });
   for (const filePath of filePaths) {
     throwIfAborted(signal);
     await cloudDirectory.copyFile(getSessionPath(state.id, filePath), `${directory}/${filePath}`);
@@ -29,6 +30,18 @@ export async function writeCloudCopy(
   const text = serializeSessionFile(getSessionRecords(store, session));
   await cloudDirectory.writeText(`${directory}/${SESSION_FILE_NAME}`, text);
   store.updateRecord('syncStates', state.id, { revision });
+}
+
+/** Resolves to false on failure, so that a name that is taken does not block the upload. */
+function renameDirectory(
+  cloudDirectory: CloudDirectory,
+  source: CloudPath,
+  destination: CloudPath,
+): Promise<boolean> {
+  return cloudDirectory.moveDirectory(source, destination).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Deletes the files that the app wrote, and their directories only if nothing else is in them. */

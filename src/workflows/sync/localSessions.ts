@@ -24,19 +24,27 @@ export function listSyncableSessions(store: RecordStore): ReadySession[] {
 
 export function getLocalSession(store: RecordStore, session: ReadySession): LocalSession {
   const records = getSessionRecords(store, session);
-  const dependencies = [records.calibration, ...records.calibrationPoints, ...records.regions];
+  // Apart from the lux reading, map settings change while a session is only viewed, which needs no upload.
+  const illuminanceLx = records.mapSettings?.glare.illuminanceLx ?? null;
+  const dependencies = [illuminanceLx, records.calibration, ...records.calibrationPoints, ...records.regions];
   const cached = cache.get(session);
   if (cached && shallow(cached.dependencies, dependencies)) return cached.localSession;
 
   const localSession = {
     id: session.id,
-    // Map settings change while a session is merely viewed, which is no reason to upload it.
-    revision: String(getHash(serializeSessionFile({ ...records, mapSettings: null }))),
+    revision: String(getHash(serializeSessionFile({ ...records, mapSettings: null }) + illuminanceLx)),
     filePaths: listPortableFiles(session),
     directoryName: getDirectoryName(session),
   };
   cache.set(session, { dependencies, localSession });
   return localSession;
+}
+
+/** True if the session can be synced and differs from the last session.json that was written for it. */
+export function hasUnsyncedEdit(store: RecordStore, sessionId: string): boolean {
+  const session = store.getRecord('sessions', sessionId);
+  const writtenRevision = store.getRecord('syncStates', sessionId)?.revision;
+  return isSyncable(session) && getLocalSession(store, session).revision !== writtenRevision;
 }
 
 /** Hashes new and changed sessions in batches, so that a large library does not block the UI. */

@@ -1,6 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { throwIfAborted, toFailure } from '../../domain/errors/AppError';
+import type { SyncState } from '../../domain/records/syncState';
 import { planSync, type CloudScan, type SyncDecision, type SyncPlan } from '../../domain/sync/planSync';
 import { updateSettings } from '../../store/queries';
 import type { RecordStore } from '../../store/RecordStore';
@@ -40,7 +39,7 @@ export function applyScan(
         deleteSessions(store, [state.id]);
       } else if (!state.isDeletionRequested && !store.getRecord('sessions', state.id)) {
         store.deleteRecord('syncStates', state.id);
-      } else if (!shallow(state, store.getRecord('syncStates', state.id))) {
+      } else if (!isSameState(state, store.getRecord('syncStates', state.id))) {
         store.setRecord('syncStates', state);
       }
     }
@@ -48,7 +47,11 @@ export function applyScan(
   return plan;
 }
 
-/** Returns true if it uploaded. One session's failure is stored and does not hold up the others. */
+function isSameState(first: SyncState, second: SyncState | undefined): boolean {
+  return (Object.keys(first) as (keyof SyncState)[]).every((key) => first[key] === second?.[key]);
+}
+
+/** Returns true if it uploaded. One session's failure is stored and does not block the others. */
 async function executeDecision(
   context: WorkflowContext,
   decision: SyncDecision,
@@ -84,7 +87,7 @@ export async function runSyncPass(
   await store.flushChanges();
 
   let hasUploaded = false;
-  for (const decision of decisions) {
+  for (const decision of decisions.filter(({ kind }) => kind !== 'keep')) {
     throwIfAborted(signal);
     if (await executeDecision(context, decision, signal)) hasUploaded = true;
   }

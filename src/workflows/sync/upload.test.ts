@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 
 import { getCloudName, startCloudPhone, startSyncedPhone } from '../../../test/support/cloudPhone';
 import { AppError } from '../../domain/errors/AppError';
 import { parseSessionFile } from '../../domain/sessionFile';
-import { getSettings, updateMapSettings } from '../../store/queries';
+import { getMapSettings, getSettings, updateMapSettings } from '../../store/queries';
 
 type Phone = Awaited<ReturnType<typeof startCloudPhone>>;
 
@@ -96,6 +96,22 @@ describe('editing a synced session', () => {
     await phone.sync.scan();
     expect(phone.listCloud()).toEqual([getCloudName('a', 'Atrium')]);
     expect(readCloudRecords(phone, getCloudName('a', 'Atrium')).session.name).toBe('Atrium');
+  });
+
+  it('rewrites session.json in place if the directory cannot be renamed', async () => {
+    const phone = await startSyncedPhone();
+    mkdirSync(phone.getCloudPath(getCloudName('a', 'Atrium')));
+    phone.store.updateRecord('sessions', 'a', { name: 'Atrium' });
+    await phone.sync.scan();
+    expect(readCloudRecords(phone).session.name).toBe('Atrium');
+  });
+
+  it('rewrites session.json after a lux reading is entered', async () => {
+    const phone = await startSyncedPhone();
+    const { glare } = getMapSettings(phone.store, 'a');
+    updateMapSettings(phone.store, 'a', { glare: { ...glare, illuminanceLx: 1100 } });
+    await phone.sync.scan();
+    expect(readCloudRecords(phone).mapSettings?.glare.illuminanceLx).toBe(1100);
   });
 
   it('keeps a directory name that the user chose', async () => {
