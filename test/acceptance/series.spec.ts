@@ -19,7 +19,7 @@ import {
 import { AnalysisPage } from './support/AnalysisPage';
 import type { AppDriver } from './support/AppDriver';
 import { expect, getButton, getPointInside, test } from './support/fixtures';
-import { getChart, getScrubber, openSeries } from './support/series';
+import { getChart, getScrubber, openSeries, tapAnalyze } from './support/series';
 import { fillSchedule, openTimeLapseSetup } from './support/timeLapse';
 import type { Touchscreen } from './support/Touchscreen';
 
@@ -81,11 +81,12 @@ test('a time-lapse under changing light gives a chart and a CSV that match the l
   await fillSchedule(page, { count: '3', seconds: '15' });
   await getButton(page, 'Start').tap();
   for (const shotIndex of [1, 2]) {
-    await page.getByLabel(`Completed: ${shotIndex} of 3`).waitFor();
+    await page.getByLabel(`Completed: ${shotIndex} of 3`).waitFor({ timeout: 60_000 });
     await app.setControls({ camera: { lightFactor: lightFactors[shotIndex] } });
   }
+  await expect(page.getByRole('timer')).toContainText('Done', { timeout: 60_000 });
   await getButton(page, 'View sessions').tap();
-  await getButton(page, 'Analyze').last().tap();
+  await tapAnalyze(page);
 
   const analysis = new AnalysisPage(page, touch, { width: 48, height: 64 });
   await analysis.drawPolygon({ x: 10, y: 24 }, { x: 38, y: 24 }, { x: 38, y: 40 }, { x: 10, y: 40 });

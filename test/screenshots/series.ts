@@ -1,16 +1,15 @@
-import { cpSync, rmSync } from 'node:fs';
+import { linkSync, mkdirSync, rmSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
 import type { Region } from '../../src/domain/records/region';
-import type { Session } from '../../src/domain/records/session';
 import type { TimeLapse } from '../../src/domain/records/timeLapse';
 import { createPointShape } from '../../src/domain/shapes';
-import { getSessionDirectory } from '../../src/workflows/storagePaths';
+import { getSessionPath, PREVIEWS_DIRECTORY } from '../../src/workflows/storagePaths';
 import { AnalysisPage } from '../acceptance/support/AnalysisPage';
 import type { AppDriver } from '../acceptance/support/AppDriver';
-import { getChart, openSeries } from '../acceptance/support/series';
-import { addSession } from '../support/addSession';
+import { getChart, openSeries, tapAnalyze } from '../acceptance/support/series';
+import { addSession, type SessionOptions } from '../support/addSession';
 import {
   createRectangle,
   createSeries,
@@ -21,6 +20,7 @@ import {
 import { expect, getButton, getPointInside, getRow, test } from './support/fixtures';
 
 const SIZE = { width: 1152, height: 1536 };
+const SHOT_FILES = ['image.hdr', 'coverage.png', 'previews/overview-small.png', 'previews/thumbnail.png'];
 const REGIONS: Region[] = [
   createSeriesRegion({ ...createRectangle(830, 480, 1130, 900), imageSize: SIZE }),
   createSeriesRegion({
@@ -38,28 +38,28 @@ function getDaylightFactor(index: number, count: number) {
   return (0.08 + 1.6 * Math.sin(Math.PI * fraction) ** 2) * (1 - 0.45 * Math.sin(fraction * 23) ** 8);
 }
 
-/** Merges one shot and copies its files to the others, whose k stands in for the changing daylight. */
+function linkShotFiles(app: AppDriver, sourceId: string, targetId: string) {
+  const getPath = (id: string, file: string) => app.storage.resolvePath(getSessionPath(id, file));
+  mkdirSync(getPath(targetId, PREVIEWS_DIRECTORY), { recursive: true });
+  for (const file of SHOT_FILES) linkSync(getPath(sourceId, file), getPath(targetId, file));
+}
+
+/** Merges one shot and links its files to the others, whose k stands in for the changing daylight. */
 function seedDay(
   app: AppDriver,
   timeLapse: TimeLapse,
   regions: Region[],
-  changes: Record<number, Partial<Session>> = {},
+  changes: Record<number, SessionOptions> = {},
 ) {
   return app.seed(async (context) => {
     const { store } = context;
-    const template = await addSession(context, getShotFields(timeLapse, 0));
-    const getDirectory = (id: string) => app.storage.resolvePath(getSessionDirectory(id));
+    const template = await addSession(context, { ...getShotFields(timeLapse, 0), ...changes[0] });
     store.setRecord('timeLapses', timeLapse);
     regions.forEach((region) => store.setRecord('regions', region));
     for (let index = 0; index < timeLapse.count; index++) {
       if (timeLapse.missedIndexes.includes(index)) continue;
       const shot = { ...template, ...getShotFields(timeLapse, index), keepOriginals: false };
-      if (index > 0) {
-        cpSync(getDirectory(template.id), getDirectory(shot.id), {
-          recursive: true,
-          filter: (path) => !path.endsWith('.dng'),
-        });
-      }
+      if (index > 0) linkShotFiles(app, template.id, shot.id);
       store.setRecord(
         'calibrations',
         createShotCalibration(shot.id, getDaylightFactor(index, timeLapse.count)),
@@ -73,17 +73,23 @@ async function waitUntilMeasured(page: Page) {
   await expect(page.getByRole('progressbar', { name: 'Measuring shots' })).toBeHidden();
 }
 
-test('chart, tools and export', async ({ app, page, touch, saveScreenshot }) => {
-  const timeLapse = createSeries(49, { missedIndexes: [14, 15, 36] });
+async function openMeasuredDay(app: AppDriver, timeLapse: TimeLapse) {
   await seedDay(app, timeLapse, REGIONS);
   await app.open();
-  await openSeries(page, timeLapse.name);
-  await waitUntilMeasured(page);
+  await openSeries(app.page, timeLapse.name);
+  await waitUntilMeasured(app.page);
+}
+
+test('chart', async ({ app, page, touch, saveScreenshot }) => {
+  await openMeasuredDay(app, createSeries(49, { missedIndexes: [14, 15, 36] }));
   await touch.tap(await getPointInside(getChart(page), 0.55));
   await saveScreenshot('series-chart', ['small', 'landscape']);
   await touch.tap(await getPointInside(getChart(page), 0.315));
   await saveScreenshot('series-missed-shot');
+});
 
+test('region and scale', async ({ app, page, touch, saveScreenshot }) => {
+  await openMeasuredDay(app, createSeries(6));
   const analysis = new AnalysisPage(page, touch, SIZE);
   await page.getByRole('button', { name: /^Screen: / }).tap();
   await page.getByText('Median').waitFor();
@@ -91,10 +97,12 @@ test('chart, tools and export', async ({ app, page, touch, saveScreenshot }) => 
   await analysis.selectTool('Scale');
   await page.getByRole('button', { name: /^Minimum/ }).waitFor();
   await saveScreenshot('series-scale', ['small', 'landscape']);
+});
 
-  await analysis.selectTool('Chart');
+test('export', async ({ app, page, saveScreenshot }) => {
+  await openMeasuredDay(app, createSeries(24));
   await getButton(page, 'Export series').tap();
-  await saveScreenshot('series-export', ['small', 'landscape']);
+  await saveScreenshot('series-export');
   await page.getByRole('button', { name: /^False-color images/ }).tap();
   await saveScreenshot('series-export-progress');
   await getButton(page, 'Cancel').tap();
@@ -109,29 +117,31 @@ test('chart, tools and export', async ({ app, page, touch, saveScreenshot }) => 
 });
 
 test('no regions, then drawing and measuring one', async ({ app, page, touch, saveScreenshot }) => {
-  const timeLapse = createSeries(200, { intervalSec: 180 });
+  const timeLapse = createSeries(999, { intervalSec: 40, missedIndexes: [300] });
   await seedDay(app, timeLapse, []);
   await app.open();
   await openSeries(page, timeLapse.name);
   await touch.tap(await getPointInside(getChart(page), 0.4));
-  await saveScreenshot('series-no-regions', ['small', 'landscape']);
+  await saveScreenshot('series-no-regions');
 
   const analysis = new AnalysisPage(page, touch, SIZE);
   await getButton(page, 'Add region').tap();
   await analysis.tapPixels({ x: 500, y: 500 }, { x: 1000, y: 500 }, { x: 1000, y: 900 });
-  await saveScreenshot('series-drawing', ['small']);
+  await saveScreenshot('series-drawing');
   await getButton(page, 'Close outline').tap();
   await getButton(page, 'Show in chart').tap();
   await saveScreenshot('series-measuring');
 });
 
-test('mixed calibration, another orientation and an unreadable shot', async ({
+test('clipping, mixed calibration, another orientation and an unreadable shot', async ({
   app,
   page,
+  touch,
   saveScreenshot,
 }) => {
-  const timeLapse = createSeries(10);
+  const timeLapse = createSeries(10, { missedIndexes: [7] });
   await seedDay(app, timeLapse, REGIONS, {
+    0: { lightFactor: 8 },
     2: { calibrationId: null },
     5: { width: SIZE.height, height: SIZE.width },
   });
@@ -139,9 +149,9 @@ test('mixed calibration, another orientation and an unreadable shot', async ({
   await app.open();
   await openSeries(page, timeLapse.name);
   await waitUntilMeasured(page);
-  await saveScreenshot('series-warnings', ['small']);
-  await page.getByText('another size or orientation').scrollIntoViewIfNeeded();
-  await saveScreenshot('series-warnings-scrolled');
+  await saveScreenshot('series-warnings');
+  await new AnalysisPage(page, touch, SIZE).dragSheet(-300);
+  await saveScreenshot('series-warnings-expanded', ['small']);
 });
 
 test('no ready shot', async ({ app, page, saveScreenshot }) => {
@@ -153,6 +163,6 @@ test('no ready shot', async ({ app, page, saveScreenshot }) => {
   await app.seed(({ store }) => store.setRecord('timeLapses', timeLapse));
   await app.open();
   await getRow(page, timeLapse.name).tap();
-  await getButton(page, 'Analyze').last().tap();
+  await tapAnalyze(page);
   await saveScreenshot('series-no-shot', ['landscape']);
 });

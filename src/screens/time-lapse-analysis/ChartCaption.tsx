@@ -6,7 +6,7 @@ import { CalibrationBadge } from '../../components/CalibrationBadge';
 import { isShotLost } from '../../domain/series/shots';
 import type { Trace } from '../../domain/series/traces';
 import { Badge } from '../../ui/Badge';
-import { layout, Row } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { colors } from '../../ui/tokens';
 import { GAP_COLOR } from './ChartPlot';
@@ -26,7 +26,9 @@ export function ChartCaption({ series, traces }: { series: Series; traces: Trace
 
   return (
     <Row isWrapping style={styles.caption}>
-      <Text variant="badge">cd/m²</Text>
+      <Text variant="badge" style={styles.unit}>
+        {hasClipping && hasGaps ? 'cd/m²' : 'Mean, cd/m²'}
+      </Text>
       {hasClipping && (
         <Row gap="xs">
           <Svg width={8} height={7}>
@@ -45,7 +47,6 @@ export function ChartCaption({ series, traces }: { series: Series; traces: Trace
           </Text>
         </Row>
       )}
-      <View style={layout.fill} />
       {isMixed ? (
         <Badge label="Partly calibrated" tone="accent" />
       ) : (
@@ -56,6 +57,7 @@ export function ChartCaption({ series, traces }: { series: Series; traces: Trace
 }
 
 const styles = StyleSheet.create({
+  unit: { flexGrow: 1 },
   caption: { columnGap: 10 },
   gapSwatch: { width: 7, height: 11, backgroundColor: GAP_COLOR, borderWidth: 1, borderColor: colors.border },
 });

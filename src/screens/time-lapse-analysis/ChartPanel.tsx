@@ -17,15 +17,12 @@ import { TraceLegend } from './TraceLegend';
 import type { SeriesWorkspaceState } from './useSeriesWorkspace';
 import { useTraces } from './useTraces';
 
-const CHART_HEIGHT = 112;
-const COMPACT_CHART_HEIGHT = 80;
-
 interface ChartPanelProps {
   workspace: SeriesWorkspaceState;
-  isCompact: boolean;
+  chartHeight: number;
 }
 
-export function ChartPanel({ workspace, isCompact }: ChartPanelProps): ReactElement {
+export function ChartPanel({ workspace, chartHeight }: ChartPanelProps): ReactElement {
   const locale = useLocale();
   const { series, playback, scale } = workspace;
   const { traces, unmeasuredShots } = useTraces(series);
@@ -47,7 +44,7 @@ export function ChartPanel({ workspace, isCompact }: ChartPanelProps): ReactElem
           series={series}
           shot={playback.shot}
           scale={scale.colorScale.scale}
-          height={isCompact ? COMPACT_CHART_HEIGHT : CHART_HEIGHT}
+          height={chartHeight}
           onSeek={playback.seekToIndex}
         />
         <PlaybackControls series={series} playback={playback} />

@@ -44,5 +44,5 @@ export function PlaybackControls({ series, playback }: { series: Series; playbac
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  button: { width: AXIS_WIDTH + 4, marginLeft: -4 },
+  button: { width: AXIS_WIDTH },
 });

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Legend } from '../../components/charts/Legend';
 import { LuminanceMap } from '../../components/map/LuminanceMap';
 import { listOutlines, RegionOverlays } from '../../components/regions/RegionOverlays';
-import { useLocale } from '../../components/RuntimeContext';
-import { describeShotPosition, formatShotTime, GAP_LABELS } from '../../domain/series/describeSeries';
+import { GAP_LABELS } from '../../domain/series/describeSeries';
 import { isRegionApplicable } from '../../domain/series/shotRegions';
 import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -21,7 +20,6 @@ interface SeriesMapProps {
 
 /** The scrubbed shot on the shared scale. It shows small overviews only, so it never calls the engine. */
 export function SeriesMap({ workspace, bottomInset }: SeriesMapProps): ReactElement {
-  const locale = useLocale();
   const { series, playback, scale, editor } = workspace;
   const { shot, requestedShot, displayedShot } = playback;
   const size = { width: requestedShot.session.width, height: requestedShot.session.height };
@@ -36,15 +34,20 @@ export function SeriesMap({ workspace, bottomInset }: SeriesMapProps): ReactElem
 
   return (
     <View style={layout.fill}>
-      <View style={styles.heading}>
-        <Row isSpread>
-          <Text variant="label">{formatShotTime(shot, series.timeLapse, locale)}</Text>
-          <Text variant="footnote" color="secondaryText">
-            {describeShotPosition(shot, series.timeLapse)}
-          </Text>
-        </Row>
-        <Legend colorScale={scale.colorScale} />
-      </View>
+      <Row style={styles.legend}>
+        <View style={layout.fill}>
+          <Legend colorScale={scale.colorScale} />
+        </View>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.15}
+          aria-hidden
+          style={styles.unit}
+        >
+          cd/m²
+        </Text>
+      </Row>
       <View style={layout.fill}>
         <LuminanceMap
           key={`${size.width}x${size.height}`}
@@ -73,7 +76,8 @@ export function SeriesMap({ workspace, bottomInset }: SeriesMapProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  legend: { alignItems: 'flex-start', paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  unit: { marginTop: -spacing.xs },
   gap: {
     position: 'absolute',
     inset: 0,

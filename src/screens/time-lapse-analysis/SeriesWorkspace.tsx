@@ -7,7 +7,8 @@ import { useRuntime } from '../../components/RuntimeContext';
 import { RangeDialog } from '../../components/scale/RangeDialog';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SCALE_TOOL, SHAPE_TOOLS, ToolBar, type ToolOption } from '../../components/tools/ToolBar';
-import { ToolLayout, useToolLayout } from '../../components/tools/ToolLayout';
+import { ToolLayout, useToolLayout, type ToolLayoutState } from '../../components/tools/ToolLayout';
+import { OPEN_INDEX } from '../../components/tools/ToolSheet';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ChartPanel } from './ChartPanel';
@@ -15,6 +16,7 @@ import { SeriesExportDialog } from './SeriesExportDialog';
 import { SeriesMap } from './SeriesMap';
 import { SeriesRegionPanel } from './SeriesRegionPanel';
 import { SeriesScalePanel } from './SeriesScalePanel';
+import { SeriesTitle } from './SeriesTitle';
 import type { Series } from './useSeries';
 import { useSeriesWorkspace, type SeriesTool, type SeriesWorkspaceState } from './useSeriesWorkspace';
 
@@ -40,10 +42,10 @@ export function SeriesWorkspace({ series }: { series: Series }): ReactElement {
       <ToolLayout
         state={toolLayout}
         toolBar={<ToolBar options={TOOLS} tool={tool} onSelect={workspace.selectTool} />}
-        panel={<ToolPanel workspace={workspace} isCompact={toolLayout.isCompact} />}
+        panel={<ToolPanel workspace={workspace} toolLayout={toolLayout} />}
         panelKey={tool}
       >
-        <ScreenHeader title={series.timeLapse.name}>
+        <ScreenHeader title={<SeriesTitle timeLapse={series.timeLapse} shot={workspace.playback.shot} />}>
           <IconButton icon={Share} accessibilityLabel="Export series" onPress={openExport} />
         </ScreenHeader>
         <SeriesMap workspace={workspace} bottomInset={toolLayout.bottomInset} />
@@ -53,11 +55,25 @@ export function SeriesWorkspace({ series }: { series: Series }): ReactElement {
   );
 }
 
-function ToolPanel(props: { workspace: SeriesWorkspaceState; isCompact: boolean }): ReactElement {
-  const { tool } = props.workspace;
-  if (tool === 'chart') return <ChartPanel {...props} />;
-  if (tool === 'scale') return <SeriesScalePanel {...props} />;
-  return <SeriesRegionPanel {...props} shapeType={tool} />;
+function ToolPanel({
+  workspace,
+  toolLayout,
+}: {
+  workspace: SeriesWorkspaceState;
+  toolLayout: ToolLayoutState;
+}): ReactElement {
+  const { tool } = workspace;
+  const { isCompact } = toolLayout;
+  if (tool === 'chart') return <ChartPanel workspace={workspace} chartHeight={getChartHeight(toolLayout)} />;
+  if (tool === 'scale') return <SeriesScalePanel workspace={workspace} isCompact={isCompact} />;
+  return <SeriesRegionPanel workspace={workspace} shapeType={tool} isCompact={isCompact} />;
+}
+
+/** The chart takes the height that the playback controls and one row of regions leave. */
+function getChartHeight({ isLandscape, isCompact, sheet }: ToolLayoutState): number {
+  if (isLandscape) return 140;
+  if (sheet.index > OPEN_INDEX) return isCompact ? 200 : 260;
+  return isCompact ? 80 : 112;
 }
 
 function WorkspaceDialog({ workspace }: { workspace: SeriesWorkspaceState }): ReactElement | null {
