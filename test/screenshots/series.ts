@@ -117,7 +117,7 @@ test('export', async ({ app, page, saveScreenshot }) => {
 });
 
 test('no regions, then drawing and measuring one', async ({ app, page, touch, saveScreenshot }) => {
-  const timeLapse = createSeries(999, { intervalSec: 40, missedIndexes: [300] });
+  const timeLapse = createSeries(120, { intervalSec: 300, missedIndexes: [30] });
   await seedDay(app, timeLapse, []);
   await app.open();
   await openSeries(page, timeLapse.name);

@@ -8,7 +8,7 @@ import { decodeLuminance } from '../luminanceCode';
 import { isShotLost, type Shot } from './shots';
 import type { Trace, TraceSample } from './traces';
 
-const AXIS_PADDING_FRACTION = 0.12;
+const AXIS_PADDING_FRACTION = 0.17;
 /** A log axis cannot show zero, so it ends at the darkest value that the map resolves. */
 const MIN_PLOTTED_CDM2 = decodeLuminance(0);
 const EMPTY_RANGE = { min: 1, max: 1000 };

@@ -72,7 +72,7 @@ function ToolPanel({
 /** The chart takes the height that the playback controls and one row of regions leave. */
 function getChartHeight({ isLandscape, isCompact, sheet }: ToolLayoutState): number {
   if (isLandscape) return 140;
-  if (sheet.index > OPEN_INDEX) return isCompact ? 200 : 260;
+  if (sheet.index > OPEN_INDEX) return isCompact ? 170 : 220;
   return isCompact ? 80 : 112;
 }
 
