@@ -21,7 +21,11 @@ interface SeriesExportDialogProps {
   onClose: () => void;
 }
 
-export function SeriesExportDialog({ series, colorScale, onClose }: SeriesExportDialogProps): ReactElement {
+export function SeriesExportDialog({
+  series,
+  colorScale,
+  onClose,
+}: SeriesExportDialogProps): ReactElement | null {
   const runtime = useRuntime();
   const { timeLapse, readyShots, regions } = series;
   const task = useExport((kind: SeriesExportKind, options) =>
@@ -29,6 +33,8 @@ export function SeriesExportDialog({ series, colorScale, onClose }: SeriesExport
   );
   const file = task.result;
 
+  // On iOS the dialog would cover the share sheet.
+  if (task.isSharing) return null;
   if (task.isRunning) {
     return (
       <Dialog title="Export series" onDismiss={task.cancel}>
