@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import colorRamps from '../../src/domain/colorRamps.json';
 import type { Point, Size } from '../../src/domain/geometry';
 import type { Session } from '../../src/domain/records/session';
+import { getPreviewPaths } from '../../src/workflows/storagePaths';
 import { addSceneSession } from '../support/addSceneSession';
 import { AnalysisPage } from './support/AnalysisPage';
 import type { AppDriver } from './support/AppDriver';
@@ -269,4 +270,17 @@ test('Brightest pixel reads the maximum and lowers the sheet to show it', async 
     'aria-valuetext',
     'Half open',
   );
+});
+
+test('a session with a missing overview shows its map after a repair', async ({ app, page }) => {
+  const session = await app.seed((context) => addSceneSession(context, SIZE, getQuadrantCdm2));
+  await app.storage.fileSystem.remove(getPreviewPaths(session.id).overviewPath);
+  await app.open();
+  await page.getByRole('button', { name: 'Analyze' }).tap();
+  await page.getByRole('button', { name: /^Scene/ }).tap();
+
+  await page.getByRole('button', { name: 'Repair session' }).tap();
+  await page.getByRole('button', { name: 'Analyze', exact: true }).tap();
+
+  await expect(page.getByRole('img', { name: 'False-color map' })).toBeVisible();
 });

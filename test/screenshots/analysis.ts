@@ -54,10 +54,11 @@ test('picker, loading and load failure', async ({ app, page, saveScreenshot }) =
   await expect(page.getByText('This session did not open')).toBeVisible();
   await saveScreenshot('analysis-load-failure');
 
+  await tapButton(page, 'Choose another session');
   await page.evaluate(() => {
     window.preview.services.engine.openImage = () => new Promise(() => undefined);
   });
-  await tapButton(page, 'Retry');
+  await tapButton(page, /^Studio/);
   await saveScreenshot('analysis-loading');
 });
 

@@ -22,7 +22,7 @@ function getInstruction(type: ShapeType, vertexCount: number): { title: string; 
   if (vertexCount < MIN_POLYGON_VERTEX_COUNT) {
     return {
       title: vertexCount === 0 ? 'Tap the corners of an area' : `Tap corner ${vertexCount + 1}`,
-      detail: 'Outline a window, a wall or a desk with three corners or more.',
+      detail: 'Use three or more, as around a window or a desk.',
     };
   }
   return {

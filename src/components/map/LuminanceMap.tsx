@@ -20,10 +20,10 @@ import { LoadingView } from '../../ui/LoadingView';
 import { spacing } from '../../ui/tokens';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { useStableCallback } from '../../ui/useStableCallback';
-import { FailureBanner } from '../FailureBanner';
 import { ImageFrame } from './ImageFrame';
 import { MapCanvas } from './MapCanvas';
 import { MapContext } from './MapContext';
+import { MapFailure } from './MapFailure';
 import type { MapSource } from './mapSource';
 import type { MapOutline } from './ShapeOutline';
 import { useDoubleTap } from './useDoubleTap';
@@ -60,6 +60,8 @@ interface LuminanceMapProps {
   isTapImmediate?: boolean;
   /** Called with `source.luminancePath` before the first paint of its overview, or when that fails to load. */
   onTextureSettled?: (path: StoragePath) => void;
+  /** Offered instead of Retry when a file of the source is missing or damaged. */
+  onRepair?: () => void;
   /** Overlays in image coordinates: `MapAnchor`, `MapHandle`, `ShapeHandles` and `ShapeLabel`. */
   children?: ReactNode;
   ref?: Ref<LuminanceMapRef>;
@@ -87,6 +89,7 @@ function MeasuredMap({
   onTap,
   isTapImmediate = false,
   onTextureSettled,
+  onRepair,
   children,
   ref,
   mapSize,
@@ -169,7 +172,7 @@ function MeasuredMap({
       )}
       <View style={[styles.status, { bottom: bottomInset }]}>
         {error ? (
-          <FailureBanner error={error} onRetry={retry} />
+          <MapFailure error={error} onRetry={retry} onRepair={onRepair} />
         ) : (
           textures.length === 0 && <LoadingView message="Loading the image…" />
         )}

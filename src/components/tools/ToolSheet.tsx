@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useId, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -63,10 +63,6 @@ export function ToolSheet({
     },
   );
 
-  function stepIndex(direction: number): void {
-    sheetRef.current?.snapToIndex(Math.min(Math.max(index + direction, 0), heights.length - 1));
-  }
-
   return (
     <>
       <BottomSheet
@@ -87,12 +83,7 @@ export function ToolSheet({
         backgroundComponent={null}
         style={styles.sheet}
       >
-        <View
-          {...getAdjustableProps('Tool panel', POSITION_LABELS[index] ?? '', stepIndex)}
-          style={styles.handle}
-        >
-          <View style={styles.grip} />
-        </View>
+        <SheetHandle index={index} />
         {toolBar}
         <BottomSheetScrollView
           key={contentKey}
@@ -103,6 +94,23 @@ export function ToolSheet({
       </BottomSheet>
       <BottomFade coveredHeight={bottom} />
     </>
+  );
+}
+
+function SheetHandle({ index }: { index: number }): ReactElement {
+  const { snapToIndex } = useBottomSheet();
+
+  function stepIndex(direction: number): void {
+    snapToIndex(Math.min(Math.max(index + direction, 0), POSITION_LABELS.length - 1));
+  }
+
+  return (
+    <View
+      {...getAdjustableProps('Tool panel', POSITION_LABELS[index] ?? '', stepIndex)}
+      style={styles.handle}
+    >
+      <View style={styles.grip} />
+    </View>
   );
 }
 

@@ -15,6 +15,7 @@ import { GlareMarkers } from './glare/GlareSourceList';
 import { MaximumMarker } from './MaximumMarker';
 import { Readout } from './Readout';
 import { isShapeTool } from './tools';
+import { useRepair } from './useRepair';
 import type { WorkspaceState } from './useWorkspace';
 
 const MODE_OPTIONS: { value: MapMode; label: string }[] = [
@@ -32,6 +33,7 @@ interface AnalysisMapProps {
 export function AnalysisMap({ workspace, bottomInset, mapRef }: AnalysisMapProps): ReactElement {
   const locale = useLocale();
   const { view, editor, glare, tool, readout } = workspace;
+  const repair = useRepair(view.session.id);
   const isGlare = tool === 'glare';
   return (
     <View style={layout.fill}>
@@ -45,6 +47,7 @@ export function AnalysisMap({ workspace, bottomInset, mapRef }: AnalysisMapProps
         bottomInset={bottomInset}
         shouldFill={bottomInset > 0}
         outlines={isGlare ? [] : listOutlines(editor)}
+        onRepair={repair}
         onTap={workspace.tapPixel}
         isTapImmediate={!isShapeTool(tool)}
       >

@@ -6,9 +6,9 @@ import { useServices } from '../../components/RuntimeContext';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { MissingSessionScreen } from '../../components/sessions/MissingSessionScreen';
 import { SessionPicker } from '../../components/sessions/SessionPicker';
-import { toFailure } from '../../domain/errors/AppError';
+import { isFileDamaged, toFailure } from '../../domain/errors/AppError';
 import { describeFailure } from '../../domain/errors/describeFailure';
-import { isSessionReady, type ReadySession } from '../../domain/records/session';
+import { hasOriginals, isSessionReady, type ReadySession } from '../../domain/records/session';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/hooks';
 import { Button } from '../../ui/Button';
@@ -16,6 +16,7 @@ import { LoadingView } from '../../ui/LoadingView';
 import { MessageView } from '../../ui/MessageView';
 import { Screen } from '../../ui/Screen';
 import { getHdrImage } from '../../workflows/storagePaths';
+import { useRepair } from './useRepair';
 import { Workspace } from './Workspace';
 
 export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>): ReactElement {
@@ -25,7 +26,15 @@ export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>): 
   if (sessionId === undefined) {
     return <SessionPicker title="Analysis" onSelect={(id) => navigation.setParams({ sessionId: id })} />;
   }
-  if (!isSessionReady(session) || session.deletedAt !== null) return <MissingSessionScreen />;
+  if (!session || session.deletedAt !== null) return <MissingSessionScreen />;
+  if (!isSessionReady(session)) {
+    return (
+      <Screen>
+        <ScreenHeader title={session.name} />
+        <LoadingView message="Repairing the session…" />
+      </Screen>
+    );
+  }
   return (
     <SessionAnalysis
       key={session.id}
@@ -42,6 +51,7 @@ interface SessionAnalysisProps {
 
 function SessionAnalysis({ session, onChooseSession }: SessionAnalysisProps): ReactElement {
   const { engine, locale } = useServices();
+  const repair = useRepair(session.id);
   const image = getHdrImage(session);
   // Opening also fills the engine's cache, so it is repeated on each visit.
   const { data, error, refetch } = useQuery({
@@ -51,6 +61,7 @@ function SessionAnalysis({ session, onChooseSession }: SessionAnalysisProps): Re
   });
 
   if (data) return <Workspace session={session} histogram={data.histogram} />;
+  const isRepairable = isFileDamaged(error) && hasOriginals(session);
   return (
     <Screen>
       <ScreenHeader title={session.name} />
@@ -59,9 +70,17 @@ function SessionAnalysis({ session, onChooseSession }: SessionAnalysisProps): Re
           icon={ImageOff}
           tone="danger"
           title="This session did not open"
-          message={describeFailure(toFailure(error), locale)}
+          message={
+            isRepairable
+              ? 'Its HDR file is missing or damaged. The original frames are still here, so it can be rebuilt.'
+              : describeFailure(toFailure(error), locale)
+          }
         >
-          <Button label="Retry" onPress={() => void refetch()} />
+          {isRepairable ? (
+            <Button label="Repair session" onPress={repair} />
+          ) : (
+            <Button label="Retry" onPress={() => void refetch()} />
+          )}
           <Button label="Choose another session" variant="link" onPress={onChooseSession} />
         </MessageView>
       ) : (
