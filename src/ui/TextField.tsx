@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -17,6 +17,9 @@ import { useAnnouncement } from './useAnnouncement';
 /** iOS derives the highlight from the cursor's color. Android paints `selectionColor` behind the text as it is. */
 const SELECTION_COLOR = Platform.OS === 'android' ? colors.selection : colors.accent;
 
+/** Android opens no keyboard for a field that is focused before its dialog's window is. */
+const ANDROID_FOCUS_DELAY_MS = 250;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Keeps the label for screen readers only. */
@@ -26,8 +29,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   error?: string | null;
   background?: ColorName;
-  /** Pass `BottomSheetTextInput` inside a bottom sheet. */
-  inputComponent?: ComponentType<TextInputProps>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -39,11 +40,19 @@ export function TextField({
   hint,
   error,
   background = 'control',
-  inputComponent: Input = TextInput,
+  autoFocus,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!isFocusDelayed) return;
+    const timer = setTimeout(() => input.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed]);
   useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -55,7 +64,9 @@ export function TextField({
         style={[styles.box, { backgroundColor: colors[background] }, Boolean(error) && styles.invalidBox]}
       >
         {icon && <Icon icon={icon} size={18} color="secondaryText" />}
-        <Input
+        <TextInput
+          ref={input}
+          autoFocus={autoFocus && !isFocusDelayed}
           aria-label={label}
           keyboardAppearance="dark"
           placeholderTextColor={colors.secondaryText}

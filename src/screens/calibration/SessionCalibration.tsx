@@ -11,6 +11,7 @@ import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { layout } from '../../ui/Stack';
+import { useBackAction } from '../../ui/useBackAction';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { CalibrationMap } from './CalibrationMap';
 import { FitPanel } from './FitPanel';
@@ -40,6 +41,7 @@ export function SessionCalibration({ session }: { session: ReadySession }): Reac
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   usePreventRemove(draft?.isTyped ?? false, ({ data }) => setLeaveAction(data.action));
+  useBackAction(draft !== null && !draft.isTyped, drafting.closeDraft);
 
   return (
     <Screen>
