@@ -30,7 +30,13 @@ export function ScreenHeader({
         <IconButton icon={backIcon} accessibilityLabel={backLabel} onPress={() => navigation.goBack()} />
       </View>
       {typeof title === 'string' ? (
-        <Text variant="headline" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="headline"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.25}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : (

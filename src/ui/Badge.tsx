@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon && <Icon icon={icon} size={13} color={foreground} />}
-      <Text variant="badge" color={foreground} style={styles.label}>
+      <Text variant="badge" maxFontSizeMultiplier={1.4} color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -52,6 +52,7 @@ export function Button({
         variant="headline"
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={1.35}
         style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}

@@ -31,19 +31,21 @@ export function ListRow({
     // A screen reader says the label and the value of a plain row together.
     <View accessible={!onPress && !accessory} style={styles.row}>
       {icon && <Icon icon={icon} color={iconColor} />}
-      <View style={styles.labels}>
-        <Text>{label}</Text>
-        {description !== undefined && (
-          <Text variant="footnote" color="secondaryText">
-            {description}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text>{label}</Text>
+          {description !== undefined && (
+            <Text variant="footnote" color="secondaryText">
+              {description}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="secondaryText" style={styles.value}>
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="secondaryText" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {accessory ?? (onPress && <Icon icon={ChevronRight} color="secondaryText" size={18} />)}
     </View>
   );
@@ -64,6 +66,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  labels: { flex: 1, gap: 2 },
-  value: { maxWidth: '62%', textAlign: 'right' },
+  // A value that does not fit beside its label moves below it.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  labels: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  value: { flexShrink: 1 },
 });

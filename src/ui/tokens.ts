@@ -18,7 +18,7 @@ export const colors = {
   /** Text and icons on `accent` or on `text`. */
   inverseText: '#0B0B0D',
   /** Controls and labels that lie over an image. */
-  overlay: 'rgba(11, 11, 13, 0.82)',
+  overlay: 'rgba(11, 11, 13, 0.85)',
   /** Behind selected text. */
   selection: 'rgba(255, 181, 71, 0.35)',
   scrim: 'rgba(0, 0, 0, 0.66)',

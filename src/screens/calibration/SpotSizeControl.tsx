@@ -23,7 +23,7 @@ export function SpotSizeControl({ session, draft, onChange }: SpotSizeControlPro
   const valueText = `${draft.radiusPx} px${angleText}`;
   return (
     <View>
-      <Row isSpread aria-hidden>
+      <Row isSpread isWrapping aria-hidden>
         <Text variant="footnote" color="secondaryText">
           Spot radius
         </Text>
