@@ -89,3 +89,9 @@ body > div[style*='safe-area-inset'] {
     system-ui,
     sans-serif;
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, a list measures empty rows and mounts all of them. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
