@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconComponent } from '../../ui/Icon';
-import { layout } from '../../ui/Stack';
+import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -20,10 +20,12 @@ export function PanelLink({ icon, label, value, onPress }: PanelLinkProps): Reac
   return (
     <Touchable accessibilityLabel={`${label}: ${value}`} onPress={onPress} style={styles.row}>
       <Icon icon={icon} size={18} />
-      <Text style={styles.label}>{label}</Text>
-      <Text color="secondaryText" numberOfLines={1} style={layout.shrink}>
-        {value}
-      </Text>
+      <Row isSpread isWrapping style={styles.texts}>
+        <Text>{label}</Text>
+        <Text color="secondaryText" numberOfLines={1} style={layout.shrink}>
+          {value}
+        </Text>
+      </Row>
       <Icon icon={ChevronRight} size={18} color="secondaryText" />
     </Touchable>
   );
@@ -38,5 +40,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  label: { flexGrow: 1 },
+  texts: { flex: 1, rowGap: 0 },
 });

@@ -32,7 +32,7 @@ export function RegionList({ onClose, ...actions }: RegionActions & { onClose: (
   return (
     <View>
       <Row style={styles.header}>
-        <Text variant="headline" role="heading">
+        <Text variant="headline" role="heading" style={layout.shrink}>
           Saved regions
         </Text>
         {regions.length > 0 && <CalibrationBadge isCalibrated={isCalibrated} />}
