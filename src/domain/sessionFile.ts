@@ -34,14 +34,14 @@ export function parseSessionFile(text: string): SessionRecords {
 /** Parses a JSON file that has a `formatVersion`. Throws `formatVersionTooNew` or `sessionFileInvalid`. */
 export function parseVersionedJson<Value>(schema: z.ZodType<Value>, text: string): Value {
   const json = parseJson(text);
-  const { formatVersion } = validate(versionSchema, json);
+  const { formatVersion } = validateJson(versionSchema, json);
   if (formatVersion > SESSION_FORMAT_VERSION) {
     throw new AppError(
       'formatVersionTooNew',
       `formatVersion must be at most ${SESSION_FORMAT_VERSION}, received ${formatVersion}`,
     );
   }
-  return validate(schema, json);
+  return validateJson(schema, json);
 }
 
 function parseJson(text: string): unknown {
@@ -53,7 +53,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function validate<Value>(schema: z.ZodType<Value>, json: unknown): Value {
+function validateJson<Value>(schema: z.ZodType<Value>, json: unknown): Value {
   const result = schema.safeParse(json);
   if (!result.success) {
     throw new AppError('sessionFileInvalid', z.prettifyError(result.error), { cause: result.error });

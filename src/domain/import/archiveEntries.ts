@@ -5,8 +5,8 @@ import { SESSION_FILE_NAME } from '../sessionFile';
 export const MAX_FILE_BYTES = 512_000_000;
 export const MAX_JSON_FILE_BYTES = 16_000_000;
 /** 32 frames and an HDR of 64 megapixels, with their exports. */
-export const MAX_BYTES_PER_SESSION = 6_000_000_000;
-export const MAX_ENTRY_COUNT = 100_000;
+const MAX_BYTES_PER_SESSION = 6_000_000_000;
+const MAX_ENTRY_COUNT = 100_000;
 
 /** Finder keeps each file's metadata in a parallel tree under this name. */
 export const FINDER_METADATA_DIRECTORY = '__MACOSX';

@@ -61,7 +61,7 @@ export const sessionSchema = z.object({
   sizeBytes: z.number().nonnegative(),
   /** Set while the session is in Recently deleted. */
   deletedAt: timestampSchema.nullable(),
-  /** Set before the files are removed for good, so that the next launch finishes an interrupted removal. */
+  /** Set before the files are purged, so that the next launch finishes an interrupted removal. */
   isPurging: z.boolean(),
 });
 export type Session = z.infer<typeof sessionSchema>;

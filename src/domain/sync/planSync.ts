@@ -5,7 +5,7 @@ import type { CloudListing, CloudPath, UploadState } from './cloudListing';
 import { hasSessionFile, indexListing, type ScanIndex } from './scanIndex';
 
 /** With this many sessions missing from one scan, the user is asked before any is removed. */
-export const MANY_MISSING_COUNT = 3;
+const MANY_MISSING_COUNT = 3;
 
 /** A ready session that is not in Recently deleted. */
 export interface LocalSession {
@@ -33,7 +33,7 @@ export interface SyncInput {
   nowMs: number;
 }
 
-/** Every decision's `state` must be stored before any decision is carried out. */
+/** Every decision's `state` must be stored before any decision is executed. */
 export type SyncDecision =
   | { kind: 'keep' | 'deleteCloudCopy' | 'removeFromPhone' | 'askBeforeRemoving'; state: SyncState }
   | {
@@ -63,7 +63,10 @@ export function planSync({ sessions, states, scan, approvedRemovalIds, nowMs }: 
     scan !== null && states.some((state) => state.accountId !== scan.listing.accountId);
   if (scan === null || hasAccountChanged) {
     // What happens to the drive while it is not observed must not count as a removal.
-    return { hasAccountChanged, decisions: states.map((state) => keep({ ...state, isConfirmed: false })) };
+    return {
+      hasAccountChanged,
+      decisions: states.map((state) => createKeepDecision({ ...state, isConfirmed: false })),
+    };
   }
 
   const directoriesBySessionId = new Map(
@@ -94,7 +97,7 @@ export function planSync({ sessions, states, scan, approvedRemovalIds, nowMs }: 
   };
 }
 
-function keep(state: SyncState): SyncDecision {
+function createKeepDecision(state: SyncState): SyncDecision {
   return { kind: 'keep', state };
 }
 
@@ -124,7 +127,7 @@ function decideSession(
   const directory = locateDirectory(stored, context);
   const isScanConclusive = listing.isComplete && sessionIdsByDirectory !== null;
   if (directory === null && stored.revision !== null && !isScanConclusive) {
-    return keep(stored);
+    return createKeepDecision(stored);
   }
 
   let state = stored;
@@ -134,7 +137,7 @@ function decideSession(
   const isReplaced = isOwnedByOther(state.directory, state.id, context);
   if (session === undefined) {
     if (!state.isDeletionRequested) {
-      return keep({ ...state, isConfirmed: false });
+      return createKeepDecision({ ...state, isConfirmed: false });
     }
     return { kind: 'deleteCloudCopy', state: isReplaced ? { ...state, filePaths: [] } : state };
   }
@@ -178,10 +181,16 @@ function decideUpload(state: SyncState, session: LocalSession, { index, nowMs }:
   const isCurrent = state.revision === session.revision;
 
   if (isCurrent && uploadStates.every((uploadState) => uploadState === 'uploaded')) {
-    return keep({ ...state, isConfirmed: true, attemptCount: 0, retryAtMs: 0, errorCode: null });
+    return createKeepDecision({
+      ...state,
+      isConfirmed: true,
+      attemptCount: 0,
+      retryAtMs: 0,
+      errorCode: null,
+    });
   }
   if (isCurrent && !allPaths.some(needsWrite)) {
-    return keep({ ...state, isConfirmed: false, errorCode: null });
+    return createKeepDecision({ ...state, isConfirmed: false, errorCode: null });
   }
 
   let { errorCode } = state;
@@ -192,7 +201,7 @@ function decideUpload(state: SyncState, session: LocalSession, { index, nowMs }:
   }
   const isRetry = isCurrent || errorCode !== null;
   if (isRetry && nowMs < state.retryAtMs) {
-    return keep({ ...state, isConfirmed: false, errorCode });
+    return createKeepDecision({ ...state, isConfirmed: false, errorCode });
   }
 
   const canRename =

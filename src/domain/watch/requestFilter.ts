@@ -1,7 +1,7 @@
 import type { WatchRequest } from './messages';
 
 /** A trigger that is older than this would start a capture that the user no longer expects. */
-export const MAX_TRIGGER_AGE_MS = 3000;
+const MAX_TRIGGER_AGE_MS = 3000;
 
 const REMEMBERED_ID_COUNT = 64;
 

@@ -9,7 +9,7 @@ import { createSubtask } from '../createSubtask';
 import { TEMPORARY_DIRECTORY } from '../storagePaths';
 
 /** Holds one directory per finished export, named `<Unix time in ms>-<id>`. */
-export const EXPORTS_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
+const EXPORTS_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
 
 /** On Android, the receiving app reads the file after the share sheet has closed. */
 export const EXPORT_RETENTION_MS = 15 * 60_000;
@@ -61,12 +61,12 @@ export async function createExportFile(
 
     const [firstEntry, ...otherEntries] = await fileSystem.listDirectory(contentDirectory);
     if (firstEntry?.isDirectory === false && otherEntries.length === 0) {
-      return await keepFile(fileSystem, `${contentDirectory}/${firstEntry.name}`, firstEntry.name);
+      return await moveToExports(fileSystem, `${contentDirectory}/${firstEntry.name}`, firstEntry.name);
     }
     const archivePath = `${workDirectory}/archive.zip`;
     const archiveOptions = createSubtask(options, STEPS_PROGRESS_SHARE, 1);
     await zipArchiver.createArchive(contentDirectory, archivePath, archiveOptions);
-    return await keepFile(fileSystem, archivePath, archiveName);
+    return await moveToExports(fileSystem, archivePath, archiveName);
   } finally {
     await fileSystem.remove(workDirectory);
   }
@@ -96,7 +96,11 @@ async function runSteps(
   }
 }
 
-async function keepFile(fileSystem: FileSystem, sourcePath: StoragePath, name: string): Promise<ExportFile> {
+async function moveToExports(
+  fileSystem: FileSystem,
+  sourcePath: StoragePath,
+  name: string,
+): Promise<ExportFile> {
   const directory = `${EXPORTS_DIRECTORY}/${Date.now()}-${createId()}`;
   const path = `${directory}/${name}`;
   await fileSystem.createDirectory(directory);

@@ -17,7 +17,7 @@ import type { StagedImport, StagedSession } from './commitSessions';
 /** The extraction's share of the progress; checking the sessions takes the rest. */
 const EXTRACTION_PROGRESS_SHARE = 0.7;
 
-/** Extracts an archive and stages every session in it, at any depth. Other files are left behind. */
+/** Extracts an archive and stages every session in it, at any depth. Other files are ignored. */
 export async function stageArchive(
   services: Services,
   file: PickedFile,

@@ -14,20 +14,25 @@ const MS_PER_DAY = 86_400_000;
 
 type PurgeContext = WorkflowContext & { processing: ProcessingQueue };
 
-/** Returns the whole days, rounded up, until a session in Recently deleted is removed for good. */
+/** Returns the whole days, rounded up, until a session in Recently deleted is purged. */
 export function getRetentionDaysLeft({ deletedAt }: Session): number {
   const elapsedMs = deletedAt === null ? 0 : Date.now() - Date.parse(deletedAt);
   return Math.ceil(RETENTION_DAYS - elapsedMs / MS_PER_DAY);
 }
 
-/** Removes sessions and their files for good, one at a time so that the UI stays responsive. */
+/** Removes sessions and their files permanently, one at a time so that the UI stays responsive. */
 export async function purgeSessions(
   { services, store, processing }: PurgeContext,
   sessionIds: string[],
 ): Promise<void> {
   const sessions = sessionIds.flatMap((id) => store.getRecord('sessions', id) ?? []);
-  await markForPurge(store, sessions);
+  store.runTransaction(() => {
+    for (const { id, deletedAt } of sessions) {
+      store.updateRecord('sessions', id, { isPurging: true, deletedAt: deletedAt ?? createTimestamp() });
+    }
+  });
   for (const session of sessions) {
+    await flushUnlessStorageFull(store);
     await processing.waitForSession(session.id);
     await services.fileSystem.remove(getSessionDirectory(session.id));
     deleteSessionRecords(store, session);
@@ -47,16 +52,11 @@ export async function purgeExpiredSessions(context: PurgeContext): Promise<void>
   await purgeSessions(context, expiredIds);
 }
 
-async function markForPurge(store: PersistedStore, sessions: Session[]): Promise<void> {
-  store.runTransaction(() => {
-    for (const { id, deletedAt } of sessions) {
-      store.updateRecord('sessions', id, { isPurging: true, deletedAt: deletedAt ?? createTimestamp() });
-    }
-  });
+/** On a full volume, the database cannot be written until files have been removed. */
+async function flushUnlessStorageFull(store: PersistedStore): Promise<void> {
   try {
     await store.flushChanges();
   } catch (error) {
-    // On a full volume, the database cannot be written until the files are removed.
     if (!hasErrorCode(error, 'storageFull')) throw error;
   }
 }

@@ -2,7 +2,7 @@ import type { Frame } from '../../domain/records/session';
 import type { Services } from '../../services';
 import { getSessionPath, TEMPORARY_DIRECTORY } from '../storagePaths';
 
-export const FRAME_PREVIEW_SIZES_PX = { thumbnail: 320, full: 1600 };
+const FRAME_PREVIEW_SIZES_PX = { thumbnail: 320, full: 1600 };
 export type FramePreviewSize = keyof typeof FRAME_PREVIEW_SIZES_PX;
 
 /** Returns the URI of a picture of the frame as it was exposed. The file lasts until the next launch. */

@@ -32,7 +32,7 @@ export async function writeCloudCopy(
   store.updateRecord('syncStates', state.id, { revision });
 }
 
-/** Resolves to false on failure, so that a name that is taken does not block the upload. */
+/** Resolves to false on failure, so that an existing `destination` does not block the upload. */
 function renameDirectory(
   cloudDirectory: CloudDirectory,
   source: CloudPath,

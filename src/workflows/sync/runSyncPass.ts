@@ -59,7 +59,7 @@ async function executeDecision(
 ): Promise<boolean> {
   const { store } = context;
   const { id } = decision.state;
-  // The user can delete or restore the session while earlier decisions are carried out.
+  // The user can delete or restore the session while earlier decisions are executed.
   const isOnPhone = isSyncable(store.getRecord('sessions', id));
   try {
     if (decision.kind === 'upload' && isOnPhone) {
@@ -73,7 +73,7 @@ async function executeDecision(
   return false;
 }
 
-/** Scans the drive once and carries out the plan. Rejects if the drive cannot be listed or the store saved. */
+/** Scans the drive once and executes the plan. Rejects if the drive cannot be listed or the store saved. */
 export async function runSyncPass(
   context: WorkflowContext,
   approvedRemovalIds: string[],

@@ -21,7 +21,7 @@ function parseSessionId(text: string): string | null {
 /** Lists the drive and, if a session is not in its directory, reads which session each directory holds. */
 export async function scanCloud({ services, store }: WorkflowContext): Promise<CloudScan> {
   const listing = await services.cloudDirectory.listFiles();
-  // A cloud copy that was left behind by a deleted session need not be located.
+  // The retained cloud copy of a deleted session need not be located.
   const states = store
     .listRecords('syncStates')
     .filter(

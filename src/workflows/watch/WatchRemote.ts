@@ -16,7 +16,7 @@ const BUSY_NOTICE = 'Camera busy. Trigger ignored.';
 
 type RemoteContext = WorkflowContext & { capture: CaptureController; timeLapseRunner: TimeLapseRunner };
 
-/** Carries out the watch's requests and sends it the state of every capture, wherever that was started. */
+/** Executes the watch's requests and sends it the state of every capture, wherever that was started. */
 export class WatchRemote {
   private readonly context: RemoteContext;
   private readonly subscriptions: Unsubscribe[];
