@@ -17,7 +17,6 @@ export const frameReportSchema = z.object({
   exposureCorrection: z.number(),
   saturatedFraction: z.number(),
 });
-export type FrameReport = z.infer<typeof frameReportSchema>;
 
 /** What a merge found and corrected. Fractions are in [0, 1]. */
 export const mergeReportSchema = z.object({
