@@ -26,6 +26,7 @@ function createSource(overrides: Partial<GlareSource> = {}): GlareSource {
 function assess(input: Partial<GlareInput> = {}, sources: Partial<GlareSources> = {}) {
   const glareSources = {
     sources: [createSource()],
+    sourceGroups: [],
     fractionAboveThreshold: 0.1,
     illuminanceLx: 1000,
     clippedFraction: 0,
@@ -98,6 +99,24 @@ describe('assessGlare', () => {
 
   it('calibrates the sources but not the meter reading', () => {
     expect(assess({ factorK: 2 }, { sources: [createSource({ meanCdm2: 5000 })] })).toMatchObject({
+      probability: expect.closeTo(0.3589, 4),
+    });
+  });
+
+  it('rates the source groups when they glare more than the single sources', () => {
+    const sources = [0.6, -0.6].map((x) =>
+      createSource({ solidAngleSr: 0.05, direction: { x, y: 0, z: 0.8 } }),
+    );
+
+    expect(assess({}, { sources, sourceGroups: [createSource()] })).toMatchObject({
+      probability: expect.closeTo(0.3589, 4),
+    });
+  });
+
+  it('rates the single sources when their group glares less', () => {
+    const sourceGroups = [createSource({ meanCdm2: 3000, solidAngleSr: 0.5 })];
+
+    expect(assess({}, { sources: [createSource()], sourceGroups })).toMatchObject({
       probability: expect.closeTo(0.3589, 4),
     });
   });

@@ -132,7 +132,11 @@ export function assessGlare({
 
   const imageIlluminanceLx = glareSources.illuminanceLx * factorK;
   const illuminanceLx = meterIlluminanceLx ?? imageIlluminanceLx;
-  const probability = computeGlareProbability(glareSources.sources, factorK, illuminanceLx);
+  // The model was fitted to grouped sources, but a group can average a bright source away.
+  const probability = Math.max(
+    computeGlareProbability(glareSources.sourceGroups, factorK, illuminanceLx),
+    computeGlareProbability(glareSources.sources, factorK, illuminanceLx),
+  );
   // A clipped pixel below the threshold counts too: its true luminance may be far above it.
   const isLowerBound = glareSources.clippedFraction > 0;
   return {

@@ -18,6 +18,8 @@ export type GlareSource = z.infer<typeof glareSourceSchema>;
 export const glareSourcesSchema = z.object({
   /** Sorted by descending luminance times size. */
   sources: z.array(glareSourceSchema),
+  /** The same pixels with sources up to about 0.1 rad apart joined, as in evalglare. Empty when the view is unknown. */
+  sourceGroups: z.array(glareSourceSchema),
   /** Fraction of the view above the threshold: by solid angle, or by pixel count when the view is unknown. */
   fractionAboveThreshold: z.number(),
   /** Uncalibrated illuminance at the lens from the imaged directions. Null when the view is unknown. */

@@ -112,6 +112,29 @@ describe('findGlareSources', () => {
     expect(sources.map(({ meanCdm2 }) => meanCdm2)).toEqual([matchNear(1e8), matchNear(9000)]);
   });
 
+  // Near the center, 150 px span 1 rad.
+  it.each([
+    { distanceRad: 0.08, distancePx: 12, groupCount: 1 },
+    { distanceRad: 0.16, distancePx: 24, groupCount: 2 },
+  ])('forms $groupCount groups of two sources $distanceRad rad apart', async ({ distancePx, groupCount }) => {
+    const getCdm2 = (x: number, y: number) =>
+      isInSquare(x, y, 140, 148, 4) || isInSquare(x, y, 140 + distancePx, 148, 4) ? 9000 : 100;
+
+    const { sources, sourceGroups } = await findSources(PERSPECTIVE, { getCdm2 });
+
+    expect(sources).toHaveLength(2);
+    expect(sourceGroups).toHaveLength(groupCount);
+  });
+
+  it('keeps the sun out of the group of the window around it', async () => {
+    const getCdm2 = (x: number, y: number) =>
+      isInSquare(x, y, 120, 120, 2) ? 1e8 : isInSquare(x, y, 100, 100, 60) ? 9000 : 100;
+
+    const { sourceGroups } = await findSources(PERSPECTIVE, { getCdm2 });
+
+    expect(sourceGroups.map(({ meanCdm2 }) => meanCdm2)).toEqual([matchNear(1e8), matchNear(9000)]);
+  });
+
   it('reports the clipped fraction of a source and of the image', async () => {
     const result = await findSources(PERSPECTIVE, {
       getCdm2: (x, y) => (isInSquare(x, y, 0, 0, 30) ? 9000 : 100),
