@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import path from 'node:path';
 
 import type { EngineBinding } from '../../src/engine/binding';
 import type { PathResolver } from '../../src/engine/commandClient';
@@ -10,9 +11,11 @@ export interface NodeEngineOptions {
   threadCount?: number;
 }
 
-/** Loads the addon that scripts/buildEngine.ts builds. */
+/** The addon that scripts/buildEngine.ts builds. */
+export const ADDON_PATH = path.join(__dirname, '../../modules/hdr-engine/build/hdr_engine.node');
+
 export function loadNodeBinding(): EngineBinding {
-  return createRequire(__filename)('../../modules/hdr-engine/build/hdr_engine.node') as EngineBinding;
+  return createRequire(__filename)(ADDON_PATH) as EngineBinding;
 }
 
 function withThreadCount(binding: EngineBinding, threadCount: number): EngineBinding {
