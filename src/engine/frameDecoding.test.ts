@@ -1,7 +1,9 @@
 import { createField, encodeDng, exposeMosaic, Tag, type DngOptions, type Mosaic } from '../../test/images';
 import { DNG_LAYOUTS } from '../../test/images/dngLayouts';
 import { createSingleTileFields, encodeLosslessJpegVariant } from '../../test/images/losslessJpegVariants';
-import { meterFile, readFingerprint } from '../../test/support/frameCommandSupport';
+import { setUpFrameWorkspace } from '../../test/support/frameWorkspace';
+
+const { meterFile, readFingerprint } = setUpFrameWorkspace();
 
 const size = { width: 252, height: 70 };
 const uncompressed: DngOptions = { ...size, compression: 'none', tileSize: null, shading: 'none' };

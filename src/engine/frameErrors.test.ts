@@ -13,14 +13,9 @@ import {
   type TiffDirectory,
 } from '../../test/images';
 import { createSingleTileFields, encodeLosslessJpegVariant } from '../../test/images/losslessJpegVariants';
-import {
-  engine,
-  inspectFile,
-  meterFile,
-  renderFile,
-  resolvePath,
-  writeFrame,
-} from '../../test/support/frameCommandSupport';
+import { setUpFrameWorkspace } from '../../test/support/frameWorkspace';
+
+const { engine, inspectFile, meterFile, renderFile, resolvePath, writeFrame } = setUpFrameWorkspace();
 
 const scene = (x: number) => 100 + x;
 const mosaic = exposeMosaic(scene);

@@ -1,5 +1,7 @@
 import { createDng, createField, createJpeg, createTextField, Tag } from '../../test/images';
-import { inspectFile } from '../../test/support/frameCommandSupport';
+import { setUpFrameWorkspace } from '../../test/support/frameWorkspace';
+
+const { inspectFile } = setUpFrameWorkspace();
 
 const scene = () => 100;
 const settings = { width: 64, height: 48, exposureSec: 1 / 250, iso: 50, aperture: 1.8 };

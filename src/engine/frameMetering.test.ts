@@ -7,7 +7,9 @@ import {
   type DngOptions,
   type Rgb,
 } from '../../test/images';
-import { meterFile } from '../../test/support/frameCommandSupport';
+import { setUpFrameWorkspace } from '../../test/support/frameWorkspace';
+
+const { meterFile } = setUpFrameWorkspace();
 
 /** At the default ISO 100, f/2 and 1/100 s, ISO 12232 puts saturation at 120 · 2² / (100 · 0.01) cd/m². */
 const SATURATION_CDM2 = 480;

@@ -8,7 +8,9 @@ import {
   type DngOptions,
   type Rgb,
 } from '../../test/images';
-import { renderFile } from '../../test/support/frameCommandSupport';
+import { setUpFrameWorkspace } from '../../test/support/frameWorkspace';
+
+const { renderFile } = setUpFrameWorkspace();
 
 const ideal: DngOptions = { width: 64, height: 48, noise: NO_NOISE, shading: 'none' };
 

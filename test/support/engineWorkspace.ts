@@ -34,7 +34,8 @@ export function setUpEngineWorkspace() {
   afterEach(() => rmSync(directory, { recursive: true }));
 
   const resolvePath = (name: string) => join(directory, name);
-  const writeFile = (name: string, contents: Buffer | string) => writeFileSync(resolvePath(name), contents);
+  const writeFile = (name: string, contents: Uint8Array | string) =>
+    writeFileSync(resolvePath(name), contents);
   const readFile = (name: string) => readFileSync(resolvePath(name));
 
   function writeImage({ getCdm2, getCoverage, headerLines, ...size }: ImageDescription): HdrImage {
