@@ -3,7 +3,7 @@ import { expect, getButton, getRow, test } from './support/fixtures';
 
 test('damaged session', async ({ app, page, saveScreenshot }) => {
   const { id } = await app.addSession({ name: 'Studio' });
-  await app.storage.fileSystem.remove(getPreviewPaths(id).toneMappedPath);
+  await app.storage.fileSystem.writeFile(getPreviewPaths(id).toneMappedPath, 'not a JPEG');
   await app.open();
   await getRow(page, 'Studio').tap();
   await expect(getButton(page, 'Repair')).toBeVisible();
