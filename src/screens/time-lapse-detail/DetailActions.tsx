@@ -14,9 +14,10 @@ import { layout, Row } from '../../ui/Stack';
 interface DetailActionsProps {
   timeLapse: TimeLapse;
   hasReadySession: boolean;
+  onCalibrate: () => void;
 }
 
-export function DetailActions({ timeLapse, hasReadySession }: DetailActionsProps): ReactElement {
+export function DetailActions({ timeLapse, hasReadySession, onCalibrate }: DetailActionsProps): ReactElement {
   const timeLapseId = timeLapse.id;
   const { store } = useRuntime();
   const navigation = useNavigation();
@@ -28,12 +29,7 @@ export function DetailActions({ timeLapse, hasReadySession }: DetailActionsProps
 
   return (
     <Row gap="md">
-      <CaptionButton
-        label="Calibrate"
-        icon={Crosshair}
-        isDisabled={!hasReadySession}
-        onPress={() => navigation.navigate('CalibrationProfiles', { timeLapseId })}
-      />
+      <CaptionButton label="Calibrate" icon={Crosshair} isDisabled={!hasReadySession} onPress={onCalibrate} />
       <Button
         label="Analyze"
         icon={ChartLine}

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { MissingSessionScreen } from '../../components/sessions/MissingSessionScreen';
 import { TimeLapseMenu } from '../../components/time-lapse/TimeLapseMenu';
 import { useTimeLapseSummary } from '../../components/time-lapse/useTimeLapseSummary';
+import type { Session } from '../../domain/records/session';
 import { isTimeLapseActive } from '../../domain/records/timeLapse';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIndexedIds, useRecord } from '../../store/hooks';
@@ -14,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { DetailActions } from './DetailActions';
 import { DetailOverview } from './DetailOverview';
+import { ShotChoiceFooter } from './ShotChoiceFooter';
 import { ShotRow } from './ShotRow';
 
 export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLapseDetail'>): ReactElement {
@@ -21,6 +23,16 @@ export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLa
   const timeLapse = useRecord('timeLapses', timeLapseId);
   const sessionIds = useIndexedIds('sessionsByList', timeLapseId);
   const summary = useTimeLapseSummary(timeLapseId);
+  const [isChoosingShot, setIsChoosingShot] = useState(false);
+  const openShot = useCallback(
+    ({ id, state }: Session) => {
+      setIsChoosingShot(false);
+      navigation.navigate(isChoosingShot && state === 'ready' ? 'Calibration' : 'SessionDetail', {
+        sessionId: id,
+      });
+    },
+    [isChoosingShot, navigation],
+  );
   if (!timeLapse) return <MissingSessionScreen />;
 
   return (
@@ -32,10 +44,14 @@ export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLa
         <FlashList
           data={sessionIds}
           keyExtractor={(sessionId) => sessionId}
-          renderItem={({ item }) => <ShotRow sessionId={item} timeLapseName={timeLapse.name} />}
+          renderItem={({ item }) => (
+            <ShotRow sessionId={item} timeLapseName={timeLapse.name} onPress={openShot} />
+          )}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={<DetailOverview timeLapse={timeLapse} summary={summary} />}
+          ListHeaderComponent={
+            isChoosingShot ? null : <DetailOverview timeLapse={timeLapse} summary={summary} />
+          }
           ListEmptyComponent={
             <Text color="secondaryText" isCentered style={styles.emptyText}>
               {isTimeLapseActive(timeLapse)
@@ -46,7 +62,15 @@ export function TimeLapseDetailScreen({ navigation, route }: ScreenProps<'TimeLa
         />
       </ScreenColumn>
       <ScreenFooter>
-        <DetailActions timeLapse={timeLapse} hasReadySession={summary.readyCount > 0} />
+        {isChoosingShot ? (
+          <ShotChoiceFooter timeLapseId={timeLapseId} onClose={() => setIsChoosingShot(false)} />
+        ) : (
+          <DetailActions
+            timeLapse={timeLapse}
+            hasReadySession={summary.readyCount > 0}
+            onCalibrate={() => setIsChoosingShot(true)}
+          />
+        )}
       </ScreenFooter>
     </Screen>
   );
