@@ -63,6 +63,18 @@ describe('renderPreviews', () => {
     });
   });
 
+  it('leaves black pixels, such as the corners of a fisheye, out of the percentiles', async () => {
+    const summary = await renderPreviews({ width: 151, height: 1, getCdm2: (x) => (x < 50 ? 0 : x - 40) });
+
+    expect(summary).toMatchObject({ min: 0, percentile1: matchNear(11), percentile99: matchNear(109) });
+  });
+
+  it('has percentiles of 0 for a black image', async () => {
+    const summary = await renderPreviews({ width: 8, height: 8, getCdm2: () => 0 });
+
+    expect(summary).toMatchObject({ percentile1: 0, percentile99: 0 });
+  });
+
   it('limits the long side to 2048 and 640 px', async () => {
     await renderPreviews({ width: 32, height: 4096, getCdm2: () => 100 });
 
