@@ -70,11 +70,10 @@ function findSeriesCalibration(
     .listIndexedRecords('sessionsByList', timeLapseId)
     .filter((shot) => shot.id !== id && shot.state !== 'failed')
     .map((shot) => getCalibration(store, shot));
-  const [first] = calibrations;
-  const isShared = calibrations.every(
-    (other) => other?.source === 'profile' && other.factorK === first?.factorK,
-  );
-  return isShared ? first : undefined;
+  // The shot from which the others took their factor keeps its meter calibration.
+  const candidate = calibrations.find((calibration) => calibration?.source === 'profile');
+  const isShared = calibrations.every((other) => other?.factorK === candidate?.factorK);
+  return isShared ? candidate : undefined;
 }
 
 function createProfileCalibration({ name, createdAt, factorK }: CalibrationProfile): CalibrationFields {

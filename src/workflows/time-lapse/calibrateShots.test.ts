@@ -2,6 +2,7 @@ import { createSeries, createShotSession } from '../../../test/support/series';
 import { getCalibration, getFactorK } from '../../store/queries';
 import { RecordStore } from '../../store/RecordStore';
 import { replaceCalibration } from '../calibration/calibrationActions';
+import { calibrateNewCapture } from '../calibration/profileActions';
 import { calibrateOtherShots } from './calibrateShots';
 
 /** Stores three shots, of which the second has a meter calibration with k = 2. */
@@ -20,6 +21,17 @@ describe('calibrateOtherShots', () => {
     calibrateOtherShots(store, getMeteredShot());
 
     expect(store.listRecords('sessions').map((shot) => getFactorK(store, shot))).toEqual([2, 2, 2]);
+  });
+
+  it('passes the factor on to a later shot', () => {
+    const { store, getMeteredShot } = createMeteredSeries();
+    calibrateOtherShots(store, getMeteredShot());
+    const laterShot = createShotSession(createSeries(4), 3);
+    store.setRecord('sessions', laterShot);
+
+    calibrateNewCapture(store, laterShot);
+
+    expect(getFactorK(store, store.getRecord('sessions', laterShot.id)!)).toBe(2);
   });
 
   it('keeps the meter calibration of the metered shot', () => {
