@@ -25,7 +25,7 @@ const MIME_TYPES: Record<string, string> = {
 };
 
 export interface ExportStep {
-  /** An upper estimate of the bytes written. It also weights the step's progress. */
+  /** An estimate of the bytes written. It also weights the step's progress. */
   sizeBytes: number;
   write(outputDirectory: StoragePath, options: TaskOptions): Promise<void>;
 }

@@ -13,6 +13,7 @@ import {
   exportFile,
   renderBlankLegend,
 } from '../../../test/support/transfer';
+import { RESERVED_BYTES } from '../../domain/bracketStorage';
 import { getRampColors } from '../../domain/colorScale';
 import { getHdrImage } from '../storagePaths';
 import { EXPORT_RETENTION_MS } from './createExportFile';
@@ -231,6 +232,17 @@ describe('exportSessions', () => {
       code: 'storageFull',
       details: { requiredBytes: 2 * session.sizeBytes },
     });
+  });
+
+  it('exports a PNG with less free storage than its uncompressed pixels need', async () => {
+    const runtime = await startTestRuntime();
+    const session = await addSession(runtime);
+    const availableBytes = RESERVED_BYTES + 3 * session.width * session.height - 1;
+    jest.spyOn(runtime.services.fileSystem, 'getAvailableBytes').mockResolvedValue(availableBytes);
+
+    const { name } = await exportFile(runtime, [session], ['falseColorPng']);
+
+    expect(name).toMatch(/false color\.png$/);
   });
 
   it.each([

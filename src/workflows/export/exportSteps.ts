@@ -8,8 +8,8 @@ import type { TaskOptions } from '../../services/task';
 import { TEMPORARY_DIRECTORY } from '../storagePaths';
 import type { ExportStep } from './createExportFile';
 
-/** An RGB PNG that does not compress at all. */
-const PNG_BYTES_PER_PIXEL = 3;
+/** A map has 256 colors. At 12 megapixels, it deflates with its legend to about 0.7 bytes per pixel. */
+const PNG_BYTES_PER_PIXEL = 1.25;
 const CSV_SIZE_BYTES = 1_000_000;
 
 interface FalseColorStepRequest {
