@@ -30,7 +30,7 @@ export function ShotChoiceFooter({ timeLapseId, onClose }: ShotChoiceFooterProps
         </Text>
       </Column>
       <Row>
-        <Button label="Cancel" variant="secondary" onPress={onClose} style={layout.fill} />
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
         <Button label="Use a profile" variant="secondary" onPress={openProfiles} style={layout.fill} />
       </Row>
     </>

@@ -57,9 +57,8 @@ export function TimeLapseRunScreen({ route }: ScreenProps<'TimeLapseRun'>): Reac
                 <Stat label="Storage left" value={formatBytes(availableBytes, locale)} />
               )}
             </ShotsCard>
-            {timeLapse.state === 'scheduled' ? (
-              <ReminderNotice timeLapse={timeLapse} />
-            ) : (
+            {timeLapse.state === 'scheduled' && <ReminderNotice timeLapse={timeLapse} />}
+            {(timeLapse.state === 'running' || timeLapse.completed > 0) && (
               <LatestShots timeLapseId={timeLapse.id} />
             )}
           </ScrollView>
