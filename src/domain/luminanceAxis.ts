@@ -28,7 +28,9 @@ function getLinearTicks(min: number, max: number, maxTickCount: number): number[
 
 function getLogTicks(min: number, max: number, maxTickCount: number): number[] {
   // With a count just above the number of decades, d3 returns every multiple of each power of ten.
-  const multiples = scaleLog().domain([min, max]).ticks(Math.ceil(Math.log10(max / min)) + 1);
+  const multiples = scaleLog()
+    .domain([min, max])
+    .ticks(Math.ceil(Math.log10(max / min)) + 1);
   const candidates = LOG_TICK_DIGITS.map((digits) =>
     multiples.filter((tick) => digits.includes(Number(tick.toExponential(0)[0]))),
   );

@@ -23,7 +23,6 @@ export type RouteParameters = {
 export type ScreenProps<Route extends keyof RouteParameters> = NativeStackScreenProps<RouteParameters, Route>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation declares its types in this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends RouteParameters {}
