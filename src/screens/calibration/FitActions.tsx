@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRuntime } from '../../components/RuntimeContext';
+import { ApplyToShotsButton } from '../../components/time-lapse/ApplyToShotsButton';
 import { describePoints, type CalibrationDiagnostics } from '../../domain/calibration/diagnostics';
 import type { Session } from '../../domain/records/session';
 import { Button } from '../../ui/Button';
@@ -50,6 +51,7 @@ export function FitActions({
           </Text>
         </Row>
       )}
+      {isApplied && <ApplyToShotsButton session={session} />}
       <Row>
         <Button
           label="Clear"
