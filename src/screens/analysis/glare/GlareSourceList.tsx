@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MapAnchor } from '../../../components/map/MapAnchor';
 import { useLocale } from '../../../components/RuntimeContext';
-import { formatLuminance, formatSignificant } from '../../../domain/formatNumber';
+import { formatLuminance, formatNumber, formatSignificant } from '../../../domain/formatNumber';
 import type { Point } from '../../../domain/geometry';
 import type { GlareSource } from '../../../domain/glareSources';
 import { Button } from '../../../ui/Button';
@@ -59,9 +59,10 @@ interface GlareSourceListProps {
 export function GlareSourceList({ sources, factorK, onSelect }: GlareSourceListProps): ReactElement {
   const locale = useLocale();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  // Without a field of view there are no solid angles.
+  const sizeTitle = sources[0]?.solidAngleSr === null ? 'Size' : 'Solid angle';
 
-  function formatSolidAngle(solidAngleSr: number | null): string {
-    if (solidAngleSr === null) return 'unknown';
+  function formatSolidAngle(solidAngleSr: number): string {
     return solidAngleSr < MIN_SHOWN_SOLID_ANGLE_SR
       ? `< ${formatSignificant(MIN_SHOWN_SOLID_ANGLE_SR, locale, 1)} sr`
       : `${formatSignificant(solidAngleSr, locale, 3)} sr`;
@@ -70,7 +71,7 @@ export function GlareSourceList({ sources, factorK, onSelect }: GlareSourceListP
   return (
     <View>
       <View style={styles.header} aria-hidden>
-        {['Source', 'Luminance', 'Solid angle'].map((title, index) => (
+        {['Source', 'Luminance', sizeTitle].map((title, index) => (
           <Text
             key={title}
             variant="caption"
@@ -81,26 +82,29 @@ export function GlareSourceList({ sources, factorK, onSelect }: GlareSourceListP
           </Text>
         ))}
       </View>
-      {sources.slice(0, shownCount).map(({ center, meanCdm2, solidAngleSr, clippedFraction }, index) => {
-        const luminance = `${formatLuminance(meanCdm2 * factorK, locale, clippedFraction > 0)} cd/m²`;
-        const solidAngle = formatSolidAngle(solidAngleSr);
-        return (
-          <Touchable
-            key={index}
-            accessibilityLabel={`Source ${index + 1}: ${luminance}, ${solidAngle}`}
-            onPress={() => onSelect(index, center)}
-            style={styles.row}
-          >
-            <View style={styles.firstCell}>
-              <SourceNumber index={index} />
-            </View>
-            <Text color={clippedFraction > 0 ? 'danger' : 'text'} style={styles.cell}>
-              {luminance}
-            </Text>
-            <Text style={styles.cell}>{solidAngle}</Text>
-          </Touchable>
-        );
-      })}
+      {sources
+        .slice(0, shownCount)
+        .map(({ center, meanCdm2, solidAngleSr, pixelCount, clippedFraction }, index) => {
+          const luminance = `${formatLuminance(meanCdm2 * factorK, locale, clippedFraction > 0)} cd/m²`;
+          const size =
+            solidAngleSr === null ? `${formatNumber(pixelCount, locale)} px` : formatSolidAngle(solidAngleSr);
+          return (
+            <Touchable
+              key={index}
+              accessibilityLabel={`Source ${index + 1}: ${luminance}, ${size}`}
+              onPress={() => onSelect(index, center)}
+              style={styles.row}
+            >
+              <View style={styles.firstCell}>
+                <SourceNumber index={index} />
+              </View>
+              <Text color={clippedFraction > 0 ? 'danger' : 'text'} style={styles.cell}>
+                {luminance}
+              </Text>
+              <Text style={styles.cell}>{size}</Text>
+            </Touchable>
+          );
+        })}
       {shownCount < sources.length && (
         <Button
           label="Show more sources"
