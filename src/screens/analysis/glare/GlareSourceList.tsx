@@ -34,18 +34,20 @@ export function GlareMarkers({
   sources: GlareSource[];
   selectedIndex: number | null;
 }): ReactElement {
+  // A later marker covers an earlier one, so the strongest and then the selected source come last.
+  const markedIndexes = [...sources.slice(0, MARKED_SOURCE_COUNT).keys()]
+    .filter((index) => index !== selectedIndex)
+    .reverse();
+  if (selectedIndex !== null && selectedIndex < sources.length) markedIndexes.push(selectedIndex);
   return (
     <>
-      {sources.map(
-        ({ center }, index) =>
-          (index < MARKED_SOURCE_COUNT || index === selectedIndex) && (
-            <MapAnchor key={index} point={center}>
-              <View aria-hidden style={[styles.ring, index === selectedIndex && styles.selectedRing]}>
-                <SourceNumber index={index} />
-              </View>
-            </MapAnchor>
-          ),
-      )}
+      {markedIndexes.map((index) => (
+        <MapAnchor key={index} point={sources[index]!.center}>
+          <View aria-hidden style={[styles.ring, index === selectedIndex && styles.selectedRing]}>
+            <SourceNumber index={index} />
+          </View>
+        </MapAnchor>
+      ))}
     </>
   );
 }
