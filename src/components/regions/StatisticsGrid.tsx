@@ -20,17 +20,24 @@ interface StatisticsGridProps {
   statistics: Statistics;
   factorK: number;
   meanLabel: string;
+  /** False for an image without a coverage file, whose clipped fraction is unknown. */
+  hasCoverage: boolean;
 }
 
-export function StatisticsGrid({ statistics, factorK, meanLabel }: StatisticsGridProps): ReactElement {
+export function StatisticsGrid({
+  statistics,
+  factorK,
+  meanLabel,
+  hasCoverage,
+}: StatisticsGridProps): ReactElement {
   const locale = useLocale();
-  const format = (name: StatisticName): string => formatStatistic(statistics, name, factorK, locale);
+  const formatValue = (name: StatisticName): string => formatStatistic(statistics, name, factorK, locale);
   const { clippedFraction, tooDarkFraction } = statistics;
   const mainValues = [
-    { label: meanLabel, value: format('mean') },
-    { label: 'Median', value: format('median') },
-    { label: 'Min', value: format('min') },
-    { label: 'Max', value: format('max') },
+    { label: meanLabel, value: formatValue('mean') },
+    { label: 'Median', value: formatValue('median') },
+    { label: 'Min', value: formatValue('min') },
+    { label: 'Max', value: formatValue('max') },
   ];
   const textLength = mainValues.map(({ value }) => value).join('').length;
 
@@ -44,14 +51,16 @@ export function StatisticsGrid({ statistics, factorK, meanLabel }: StatisticsGri
         ))}
       </Row>
       <View style={styles.details}>
-        <Detail label="Std. dev." value={format('standardDeviation')} />
-        <Detail label="5th pct." value={format('percentile5')} />
-        <Detail label="95th pct." value={format('percentile95')} />
-        <Detail
-          label="Clipped"
-          value={formatPercent(clippedFraction, locale)}
-          isWarning={clippedFraction > 0}
-        />
+        <Detail label="Std. dev." value={formatValue('standardDeviation')} />
+        <Detail label="5th pct." value={formatValue('percentile5')} />
+        <Detail label="95th pct." value={formatValue('percentile95')} />
+        {hasCoverage && (
+          <Detail
+            label="Clipped"
+            value={formatPercent(clippedFraction, locale)}
+            isWarning={clippedFraction > 0}
+          />
+        )}
         {tooDarkFraction > 0 && (
           <Detail label="Too dark" value={formatPercent(tooDarkFraction, locale)} isWarning />
         )}

@@ -35,6 +35,9 @@ export function AnalysisMap({ workspace, bottomInset, mapRef }: AnalysisMapProps
   const { view, editor, glare, tool, readout } = workspace;
   const repair = useRepair(view.session.id);
   const isGlare = tool === 'glare';
+  const modeOptions = MODE_OPTIONS.filter(
+    ({ value }) => value !== 'coverage' || view.image.coveragePath !== null,
+  );
   return (
     <View style={layout.fill}>
       <LuminanceMap
@@ -71,7 +74,7 @@ export function AnalysisMap({ workspace, bottomInset, mapRef }: AnalysisMapProps
         ) : (
           <SegmentedControl
             accessibilityLabel="Map mode"
-            options={MODE_OPTIONS}
+            options={modeOptions}
             value={view.settings.mode}
             onChange={(mode) => view.updateSettings({ mode })}
             background="overlay"

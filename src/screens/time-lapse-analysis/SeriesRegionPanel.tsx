@@ -95,7 +95,14 @@ function ShotStatistics({ shot, region }: { shot: ReadyShot; region: Region }): 
   return (
     <View style={styles.statistics}>
       <FailureBanner error={error} onRetry={() => void refetch()} />
-      {data && <StatisticsGrid statistics={data.statistics} factorK={shot.factorK} meanLabel="Mean" />}
+      {data && (
+        <StatisticsGrid
+          statistics={data.statistics}
+          factorK={shot.factorK}
+          hasCoverage={shot.session.coveragePath !== null}
+          meanLabel="Mean"
+        />
+      )}
     </View>
   );
 }

@@ -59,6 +59,7 @@ export function RegionDetails({
       <StatisticsGrid
         statistics={statistics}
         factorK={factorK}
+        hasCoverage={view.image.coveragePath !== null}
         meanLabel={region.type === 'line' ? 'Average' : 'Mean'}
       />
       {region.radiusPx !== null && (
