@@ -57,13 +57,13 @@ describe('planBracket', () => {
   });
 
   it('returns 2 to 9 frames, 2 EV apart and within the limits, for any scene and lens', async () => {
-    const powerOfTwo = (min: number, max: number) =>
+    const createPowerOfTwoArbitrary = (min: number, max: number) =>
       fc.double({ min, max, noNaN: true }).map((exponent) => 2 ** exponent);
     const property = fc.property(
-      powerOfTwo(-12, 20),
-      powerOfTwo(-30, 0),
-      powerOfTwo(-18, -10),
-      powerOfTwo(-4, 5),
+      createPowerOfTwoArbitrary(-12, 20),
+      createPowerOfTwoArbitrary(-30, 0),
+      createPowerOfTwoArbitrary(-18, -10),
+      createPowerOfTwoArbitrary(-4, 5),
       (peakSignalPerSec, shadowRatio, minExposureSec, maxExposureSec) => {
         const scene = { peakSignalPerSec, shadowSignalPerSec: peakSignalPerSec * shadowRatio };
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Locale } from './locale';
 
-/** ISO 8601 with the offset of the place where it was recorded. */
+/** ISO 8601 with the offset of the time zone in which it was recorded. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 
 export function createTimestamp(epochMs: number = Date.now()): string {

@@ -23,7 +23,7 @@ function createSource(overrides: Partial<GlareSource> = {}): GlareSource {
   };
 }
 
-function assess(input: Partial<GlareInput> = {}, sources: Partial<GlareSources> = {}) {
+function assessScene(input: Partial<GlareInput> = {}, sources: Partial<GlareSources> = {}) {
   const glareSources = {
     sources: [createSource()],
     sourceGroups: [],
@@ -84,7 +84,7 @@ describe('suppliesOwnIlluminance', () => {
 describe('assessGlare', () => {
   it('follows the equation of Wienold and Christoffersen', () => {
     // 5.87e-5 * 2000 + 0.0918 * log10(1 + 1e8 * 0.1 / 2000^1.87) + 0.16
-    expect(assess()).toEqual({
+    expect(assessScene()).toEqual({
       status: 'rated',
       probability: expect.closeTo(0.3589, 4),
       isLowerBound: false,
@@ -98,7 +98,7 @@ describe('assessGlare', () => {
   });
 
   it('calibrates the sources but not the meter reading', () => {
-    expect(assess({ factorK: 2 }, { sources: [createSource({ meanCdm2: 5000 })] })).toMatchObject({
+    expect(assessScene({ factorK: 2 }, { sources: [createSource({ meanCdm2: 5000 })] })).toMatchObject({
       probability: expect.closeTo(0.3589, 4),
     });
   });
@@ -108,7 +108,7 @@ describe('assessGlare', () => {
       createSource({ solidAngleSr: 0.05, direction: { x, y: 0, z: 0.8 } }),
     );
 
-    expect(assess({}, { sources, sourceGroups: [createSource()] })).toMatchObject({
+    expect(assessScene({}, { sources, sourceGroups: [createSource()] })).toMatchObject({
       probability: expect.closeTo(0.3589, 4),
     });
   });
@@ -116,17 +116,17 @@ describe('assessGlare', () => {
   it('rates the single sources when their group glares less', () => {
     const sourceGroups = [createSource({ meanCdm2: 3000, solidAngleSr: 0.5 })];
 
-    expect(assess({}, { sources: [createSource()], sourceGroups })).toMatchObject({
+    expect(assessScene({}, { sources: [createSource()], sourceGroups })).toMatchObject({
       probability: expect.closeTo(0.3589, 4),
     });
   });
 
   it('needs a meter reading for a phone lens', () => {
-    expect(assess({ meterIlluminanceLx: null })).toEqual({ status: 'illuminanceRequired' });
+    expect(assessScene({ meterIlluminanceLx: null })).toEqual({ status: 'illuminanceRequired' });
   });
 
   it('takes the calibrated illuminance of a 180° fisheye', () => {
-    expect(assess({ view: FISHEYE_VIEW, meterIlluminanceLx: null, factorK: 1.5 })).toMatchObject({
+    expect(assessScene({ view: FISHEYE_VIEW, meterIlluminanceLx: null, factorK: 1.5 })).toMatchObject({
       illuminanceLx: 1500,
       illuminanceSource: 'image',
       isViewPartial: false,
@@ -134,11 +134,11 @@ describe('assessGlare', () => {
   });
 
   it('gives no rating when the view is unknown', () => {
-    expect(assess({ view: null }, { illuminanceLx: null })).toEqual({ status: 'viewUnknown' });
+    expect(assessScene({ view: null }, { illuminanceLx: null })).toEqual({ status: 'viewUnknown' });
   });
 
   it('gives a lower bound and no class when a pixel is clipped, even below the threshold', () => {
-    expect(assess({}, { sources: [], clippedFraction: 1e-6 })).toMatchObject({
+    expect(assessScene({}, { sources: [], clippedFraction: 1e-6 })).toMatchObject({
       isLowerBound: true,
       glareClass: null,
     });
@@ -149,14 +149,14 @@ describe('assessGlare', () => {
     [500, 'probabilityTooLow'],
     [12_000, 'probabilityTooHigh'],
   ])('reports %d lx without a source as %s', (meterIlluminanceLx, rangeViolation) => {
-    expect(assess({ meterIlluminanceLx }, { sources: [] })).toMatchObject({ rangeViolation });
+    expect(assessScene({ meterIlluminanceLx }, { sources: [] })).toMatchObject({ rangeViolation });
   });
 
   it('limits the probability to 1', () => {
-    expect(assess({ meterIlluminanceLx: 50_000 })).toMatchObject({ probability: 1 });
+    expect(assessScene({ meterIlluminanceLx: 50_000 })).toMatchObject({ probability: 1 });
   });
 
   it('flags a meter reading far below the light from the frame alone', () => {
-    expect(assess({ meterIlluminanceLx: 600 })).toMatchObject({ isReadingImplausible: true });
+    expect(assessScene({ meterIlluminanceLx: 600 })).toMatchObject({ isReadingImplausible: true });
   });
 });

@@ -18,6 +18,9 @@ export function decodeLuminance(code: number): number {
   return 10 ** (MIN_LOG10_CDM2 + code / CODES_PER_DECADE);
 }
 
+/** A log axis cannot show zero, so a chart ends at the darkest value that the map resolves. */
+export const MIN_PLOTTED_CDM2 = decodeLuminance(0);
+
 /** A run-length encoded lookup table from luminance code to color. */
 export interface ColorTable {
   /** Colors as 0xRRGGBB. */

@@ -73,7 +73,7 @@ describe('DNG layouts', () => {
 });
 
 describe('DNG signal levels', () => {
-  const quarterSignal = (blackLevel: number) => blackLevel + (4000 - blackLevel) / 4;
+  const getQuarterSignal = (blackLevel: number) => blackLevel + (4000 - blackLevel) / 4;
   const options = { ...uncompressed, whiteLevel: 4000, blackLevels: [400] };
   const flatMetering = {
     peakSignal: expect.closeTo(0.25, 3),
@@ -83,7 +83,7 @@ describe('DNG signal levels', () => {
   it('maps stored values through the linearization table', async () => {
     const file = encodeDng(
       createMosaic(() => 1),
-      { ...options, linearizationTable: [0, quarterSignal(400), 4000] },
+      { ...options, linearizationTable: [0, getQuarterSignal(400), 4000] },
     );
 
     expect(await meterFile(file)).toMatchObject(flatMetering);
@@ -92,7 +92,7 @@ describe('DNG signal levels', () => {
   it('maps values past the linearization table to its last entry', async () => {
     const file = encodeDng(
       createMosaic(() => 900),
-      { ...options, linearizationTable: [0, quarterSignal(400)] },
+      { ...options, linearizationTable: [0, getQuarterSignal(400)] },
     );
 
     expect(await meterFile(file)).toMatchObject(flatMetering);
@@ -100,14 +100,14 @@ describe('DNG signal levels', () => {
 
   it('subtracts the black level of each photosite of the Bayer cell', async () => {
     const blackLevels = [0, 400, 800, 1200];
-    const flat = createMosaic((x, y) => quarterSignal(blackLevels[(y % 2) * 2 + (x % 2)]!));
+    const flat = createMosaic((x, y) => getQuarterSignal(blackLevels[(y % 2) * 2 + (x % 2)]!));
 
     expect(await meterFile(encodeDng(flat, { ...options, blackLevels }))).toMatchObject(flatMetering);
   });
 
   it('subtracts a 4×4 black-level pattern', async () => {
     const blackLevels = Array.from({ length: 16 }, (_, index) => 100 * index);
-    const flat = createMosaic((x, y) => quarterSignal(blackLevels[(y % 4) * 4 + (x % 4)]!));
+    const flat = createMosaic((x, y) => getQuarterSignal(blackLevels[(y % 4) * 4 + (x % 4)]!));
 
     expect(await meterFile(encodeDng(flat, { ...options, blackLevels }))).toMatchObject(flatMetering);
   });
@@ -119,7 +119,7 @@ describe('DNG signal levels', () => {
       [Tag.BlackLevelDeltaH]: createField('signedRational', columnDeltas),
       [Tag.BlackLevelDeltaV]: createField('signedRational', rowDeltas),
     };
-    const flat = createMosaic((x, y) => quarterSignal(400 + 4 * x - 4 * y));
+    const flat = createMosaic((x, y) => getQuarterSignal(400 + 4 * x - 4 * y));
 
     expect(await meterFile(encodeDng(flat, { ...options, rawTags }))).toMatchObject(flatMetering);
   });

@@ -8,15 +8,15 @@ function createAdapter(overrides: object | null = {}) {
   const nativeModule = overrides && {
     getAccountId: async () => 'account',
     hasRoot: async () => true,
-    listMetadata: listing([]),
-    listReplica: listing([]),
+    listMetadata: createListing([]),
+    listReplica: createListing([]),
     ...overrides,
   };
   jest.mocked(requireOptionalNativeModule).mockReturnValue(nativeModule);
   return createCloudDirectory((path) => `/storage/${path}`);
 }
 
-function listing(files: object[], isComplete = true) {
+function createListing(files: object[], isComplete = true) {
   return async () => ({ isComplete, files });
 }
 
@@ -53,11 +53,11 @@ describe('createCloudDirectory', () => {
   });
 
   it.each(['listMetadata', 'listReplica'])('is incomplete if %s is incomplete', async (method) => {
-    expect((await createAdapter({ [method]: listing([], false) }).listFiles()).isComplete).toBe(false);
+    expect((await createAdapter({ [method]: createListing([], false) }).listFiles()).isComplete).toBe(false);
   });
 
   it('lists an eviction placeholder under the name of its file', async () => {
-    const listReplica = listing([{ path: 'Office/.session.json.icloud', isUploaded: false }]);
+    const listReplica = createListing([{ path: 'Office/.session.json.icloud', isUploaded: false }]);
     expect((await createAdapter({ listReplica }).listFiles()).files).toEqual([
       { path: 'Office/session.json', uploadState: 'uploaded' },
     ]);
@@ -65,8 +65,8 @@ describe('createCloudDirectory', () => {
 
   it('does not confirm a rewritten file whose metadata is stale', async () => {
     const adapter = createAdapter({
-      listMetadata: listing([{ path: 'a.json', isUploaded: true }]),
-      listReplica: listing([{ path: 'a.json', isUploaded: false }]),
+      listMetadata: createListing([{ path: 'a.json', isUploaded: true }]),
+      listReplica: createListing([{ path: 'a.json', isUploaded: false }]),
     });
     expect((await adapter.listFiles()).files).toEqual([{ path: 'a.json', uploadState: 'uploading' }]);
   });
@@ -76,20 +76,22 @@ describe('createCloudDirectory', () => {
     ['cloudQuotaExceeded', 'quotaExceeded'],
     ['cloudFailed', 'failed'],
   ])('reports the upload error %s as %s', async (uploadErrorCode, uploadState) => {
-    const listMetadata = listing([{ path: 'a.json', isUploaded: false, uploadErrorCode }]);
+    const listMetadata = createListing([{ path: 'a.json', isUploaded: false, uploadErrorCode }]);
     expect((await createAdapter({ listMetadata }).listFiles()).files).toEqual([
       { path: 'a.json', uploadState },
     ]);
   });
 
   it('omits directories', async () => {
-    const listMetadata = listing(['Office', 'Office/a.json'].map((path) => ({ path, isUploaded: true })));
+    const listMetadata = createListing(
+      ['Office', 'Office/a.json'].map((path) => ({ path, isUploaded: true })),
+    );
     const { files } = await createAdapter({ listMetadata }).listFiles();
     expect(files.map(({ path }) => path)).toEqual(['Office/a.json']);
   });
 
   it('returns names in composed Unicode form', async () => {
-    const listReplica = listing([{ path: 'Bu\u0308ro/a.json', isUploaded: true }]);
+    const listReplica = createListing([{ path: 'Bu\u0308ro/a.json', isUploaded: true }]);
     const { files } = await createAdapter({ listReplica }).listFiles();
     expect(files.map(({ path }) => path)).toEqual(['B\u00fcro/a.json']);
   });

@@ -48,8 +48,8 @@ export class PersistedStore extends RecordStore {
    * Await it before a file operation that depends on a record.
    */
   flushChanges(): Promise<void> {
-    const save = (): Promise<void> => this.saveDirtyRecords();
-    this.latestSave = this.latestSave.then(save, save);
+    const saveRecords = (): Promise<void> => this.saveDirtyRecords();
+    this.latestSave = this.latestSave.then(saveRecords, saveRecords);
     return this.latestSave;
   }
 

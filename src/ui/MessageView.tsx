@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { radii, spacing, tones, type Tone } from './tokens';
 
 interface MessageViewProps {
-  /** An icon, or an illustration in its place. */
+  /** An icon or an illustration. */
   icon: IconComponent | ReactElement;
   title: string;
   message: string;

@@ -6,6 +6,7 @@ import { AppError } from '../../src/domain/errors/AppError';
 import type { CloudPath, UploadState } from '../../src/domain/sync/cloudListing';
 import type { CloudDirectory } from '../../src/services/cloudDirectory';
 import type { StoragePath } from '../../src/services/fileSystem';
+import { listFilesRecursively } from './nodeFileSystem';
 
 export interface CloudConditions {
   /** Writes reach the directory but stay unconfirmed, and evicted files cannot be read. */
@@ -86,11 +87,6 @@ export function createFakeCloudDirectory(options: FakeCloudDirectoryOptions): Fa
     return conditions.isOffline ? 'uploading' : 'quotaExceeded';
   }
 
-  async function listPaths(root: string): Promise<string[]> {
-    const entries = await fs.readdir(root, { recursive: true, withFileTypes: true });
-    return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
-  }
-
   return {
     getConditions: async () => ({ ...conditions }),
     async setConditions(changes) {
@@ -104,7 +100,7 @@ export function createFakeCloudDirectory(options: FakeCloudDirectoryOptions): Fa
         throw new AppError('cloudFailed', 'The metadata query failed');
       }
       const hasRoot = existsSync(root);
-      const absolutePaths = hasRoot && !conditions.isListingPartial ? await listPaths(root) : [];
+      const absolutePaths = hasRoot && !conditions.isListingPartial ? await listFilesRecursively(root) : [];
       const files = await Promise.all(
         absolutePaths.map(async (absolutePath) => ({
           path: relative(root, absolutePath).replaceAll(sep, '/'),

@@ -85,12 +85,12 @@ export async function interruptEachWrite({ prepare, run }: Scenario, interruptio
     if (state.writeName === null) return outcomes;
     outcomes.push({
       write: `${writeIndex}: ${state.writeName}`,
-      ...(await relaunch(services.dataDirectory)),
+      ...(await relaunchApp(services.dataDirectory)),
     });
   }
 }
 
-async function relaunch(dataDirectory: string) {
+async function relaunchApp(dataDirectory: string) {
   const services = createTestServices({ dataDirectory });
   const runtime = await startRuntime(services);
   await runtime.processing.waitUntilIdle();

@@ -1,15 +1,5 @@
 import type { Locale } from '../../src/domain/locale';
+import { LOCALES } from '../fakes/deviceServices';
 
-export const ENGLISH_LOCALE: Locale = {
-  languageTag: 'en-US',
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  uses24HourClock: false,
-};
-
-export const GERMAN_LOCALE: Locale = {
-  languageTag: 'de-DE',
-  decimalSeparator: ',',
-  groupingSeparator: '.',
-  uses24HourClock: true,
-};
+export const ENGLISH_LOCALE: Locale = LOCALES['en-US'];
+export const GERMAN_LOCALE: Locale = LOCALES['de-DE'];

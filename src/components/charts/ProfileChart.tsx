@@ -8,7 +8,7 @@ import { COVERAGE_LABELS } from '../../domain/describeStatistics';
 import { formatCompact, formatLuminance, formatNumber } from '../../domain/formatNumber';
 import type { Locale } from '../../domain/locale';
 import { createPaddedAxis, getLuminanceTicks } from '../../domain/luminanceAxis';
-import { decodeLuminance } from '../../domain/luminanceCode';
+import { MIN_PLOTTED_CDM2 } from '../../domain/luminanceCode';
 import type { ProfileSample } from '../../domain/measurement';
 import { downsampleProfile, findProfileSample } from '../../domain/profile';
 import { getAdjustableProps } from '../../ui/adjustable';
@@ -25,8 +25,6 @@ const TICK_LABEL_HEIGHT = 16;
 const COLUMN_COUNT = 200;
 const GRADIENT_OFFSETS = Array.from({ length: 17 }, (_, index) => index / 16);
 const ACCESSIBILITY_STEP = 0.05;
-/** A log axis cannot show zero, so it ends at the darkest value that the map resolves. */
-const MIN_PLOTTED_CDM2 = decodeLuminance(0);
 
 interface ProfileChartProps {
   /** Uncalibrated and not empty. */

@@ -23,11 +23,11 @@ it('assigns every position inside a zoomed pixel to that pixel', () => {
   expect(toImagePixel(zoomedViewport, { x: 20, y: 39.9 })).toEqual({ x: 102, y: 203 });
 });
 
-it('places an image point at the center of its pixel', () => {
+it('positions an image point at the center of its pixel', () => {
   expect(toMapPosition(zoomedViewport, { x: 102, y: 203 })).toEqual({ x: 25, y: 35 });
 });
 
-it('keeps the pixel under the fingers in place during a zoom', () => {
+it('keeps the pixel under the fingers fixed during a zoom', () => {
   const viewport = zoomViewport(zoomedViewport, { x: 25, y: 35 }, 3, layout);
 
   expect(toMapPosition(viewport, { x: 102, y: 203 })).toEqual({ x: 25, y: 35 });

@@ -1,6 +1,6 @@
 import type { Point, Rectangle, Size } from '../../domain/geometry';
 
-/** Places the image in the map: its top-left corner is at (`x`, `y`), and a pixel is `scale` points wide. */
+/** Positions the image in the map: its top-left corner is at (`x`, `y`), and a pixel is `scale` points wide. */
 export type Viewport = { x: number; y: number; scale: number };
 
 export interface MapLayout {
@@ -28,8 +28,8 @@ export function getMinScale({ imageSize, visibleSize }: MapLayout): number {
 
 function clampOffset(offset: number, imageLength: number, visibleLength: number): number {
   'worklet';
-  const slack = visibleLength - imageLength;
-  return slack >= 0 ? slack / 2 : clampNumber(offset, slack, 0);
+  const freeLength = visibleLength - imageLength;
+  return freeLength >= 0 ? freeLength / 2 : clampNumber(offset, freeLength, 0);
 }
 
 function clampScale(scale: number, layout: MapLayout): number {
@@ -53,7 +53,7 @@ export function panViewport(viewport: Viewport, change: Point, layout: MapLayout
   return clampViewport({ x: viewport.x + change.x, y: viewport.y + change.y, scale: viewport.scale }, layout);
 }
 
-/** Zooms by `factor`, keeping the pixel under `focus`, a position in the map, in place. */
+/** Zooms by `factor`, keeping the pixel under `focus`, a position in the map, fixed. */
 export function zoomViewport(viewport: Viewport, focus: Point, factor: number, layout: MapLayout): Viewport {
   'worklet';
   const scale = clampScale(viewport.scale * factor, layout);

@@ -109,7 +109,7 @@ function SheetHandle({ index }: { index: number }): ReactElement {
       {...getAdjustableProps('Tool panel', POSITION_LABELS[index] ?? '', stepIndex)}
       style={styles.handle}
     >
-      <View style={styles.grip} />
+      <View style={styles.handleIndicator} />
     </View>
   );
 }
@@ -157,7 +157,7 @@ export function SidePanel({ toolBar, contentKey, children }: PanelProps): ReactE
 const styles = StyleSheet.create({
   sheet: { backgroundColor: colors.surface, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  grip: { width: 36, height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
+  handleIndicator: { width: 36, height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   sidePanel: {

@@ -4,13 +4,11 @@ import { line } from 'd3-shape';
 import type { ScaleType } from '../colorScale';
 import type { Size } from '../geometry';
 import { createPaddedAxis, type LuminanceAxis } from '../luminanceAxis';
-import { decodeLuminance } from '../luminanceCode';
+import { MIN_PLOTTED_CDM2 } from '../luminanceCode';
 import { isShotLost, type Shot } from './shots';
 import type { Trace, TraceSample } from './traces';
 
 const AXIS_PADDING_FRACTION = 0.17;
-/** A log axis cannot show zero, so it ends at the darkest value that the map resolves. */
-const MIN_PLOTTED_CDM2 = decodeLuminance(0);
 const EMPTY_RANGE = { min: 1, max: 1000 };
 /** In points. Each sample gets a dot if the shots are at least this far apart. */
 const MIN_DOT_SPACING = 14;

@@ -34,7 +34,7 @@ it('has a row with a status for each scheduled shot', () => {
   ]);
 });
 
-it('gives scheduled times with the offset of the place of capture', () => {
+it('gives scheduled times with the UTC offset at capture', () => {
   expect(createRows()[2].scheduled_at).toBe('2026-03-20T08:20:00.000+01:00');
 });
 

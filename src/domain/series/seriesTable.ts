@@ -18,7 +18,7 @@ interface SeriesTableInput {
 
 /** Returns a row per scheduled shot, with a group of columns per region. A cell without a value is empty. */
 export function createSeriesRows({ timeLapse, shots, regions, measurements }: SeriesTableInput): CsvRow[] {
-  // The offset of the place of capture, wherever the phone is now.
+  // The UTC offset at capture, wherever the phone is now.
   const { zone } = DateTime.fromISO(timeLapse.startAt ?? timeLapse.createdAt, { setZone: true });
   const regionNames = listUniqueNames(regions);
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RenameDialog } from '../../components/RenameDialog';
-import { useRuntime } from '../../components/RuntimeContext';
+import { RenameRegionDialog } from '../../components/regions/RenameRegionDialog';
 import { RangeDialog } from '../../components/scale/RangeDialog';
 import { IlluminanceDialog } from './glare/IlluminanceDialog';
 import { ThresholdDialog } from './glare/ThresholdDialog';
@@ -9,7 +8,6 @@ import type { WorkspaceState } from './useWorkspace';
 
 /** All typing happens in dialogs, which stay above the keyboard in both orientations. */
 export function WorkspaceDialog({ workspace }: { workspace: WorkspaceState }): ReactElement | null {
-  const { store } = useRuntime();
   const { view, dialog, setDialog } = workspace;
   const closeDialog = (): void => setDialog(null);
 
@@ -21,14 +19,7 @@ export function WorkspaceDialog({ workspace }: { workspace: WorkspaceState }): R
     case 'illuminance':
       return <IlluminanceDialog view={view} onClose={closeDialog} />;
     case 'rename':
-      return (
-        <RenameDialog
-          title="Rename region"
-          initialName={dialog.region.name}
-          onSave={(name) => store.updateRecord('regions', dialog.region.id, { name })}
-          onClose={closeDialog}
-        />
-      );
+      return <RenameRegionDialog region={dialog.region} onClose={closeDialog} />;
     default:
       return null;
   }

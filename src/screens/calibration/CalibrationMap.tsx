@@ -25,7 +25,7 @@ interface CalibrationMapProps {
 }
 
 export function CalibrationMap({ session, points, drafting }: CalibrationMapProps): ReactElement {
-  const { draft, placeDraft, editPoint, updateDraft } = drafting;
+  const { draft, positionDraft, editPoint, updateDraft } = drafting;
   const colorScale = resolveColorScale(useMapSettings(session.id), session.summary, 1);
   const otherPoints = points.filter((point) => point.id !== draft?.id);
   const outlines = [...otherPoints, ...(draft ? [draft] : [])].map(({ id, x, y, radiusPx }) => ({
@@ -77,7 +77,7 @@ export function CalibrationMap({ session, points, drafting }: CalibrationMapProp
         factorK={1}
         outlines={outlines}
         shouldFill
-        onTap={placeDraft}
+        onTap={positionDraft}
       >
         {markers}
       </LuminanceMap>

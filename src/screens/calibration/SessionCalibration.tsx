@@ -19,7 +19,7 @@ import { PointEditor } from './PointEditor';
 import { usePointDraft } from './usePointDraft';
 
 /** The panel has a fixed height, so that the image does not move when a drag opens the editor. */
-const PANEL_HEIGHT_SHARE = 0.51;
+const PANEL_HEIGHT_FRACTION = 0.51;
 
 const HELP_TEXT = [
   'Hold the meter where the phone was, and read it under the same light as the capture.',
@@ -30,7 +30,7 @@ const HELP_TEXT = [
 export function SessionCalibration({ session }: { session: ReadySession }): ReactElement {
   const navigation = useNavigation();
   const isLandscape = useIsLandscape();
-  const panelHeight = useWindowDimensions().height * PANEL_HEIGHT_SHARE;
+  const panelHeight = useWindowDimensions().height * PANEL_HEIGHT_FRACTION;
   const calibration = useCalibration(session);
   const diagnostics = diagnoseCalibration(
     useIndexedRecords('calibrationPointsBySession', session.id),

@@ -23,7 +23,7 @@ export interface PointDraft extends Point {
 export interface PointDrafting {
   draft: PointDraft | null;
   /** Starts a new point at `pixel`, or moves the draft there. */
-  placeDraft: (pixel: Point) => void;
+  positionDraft: (pixel: Point) => void;
   editPoint: (point: DiagnosedPoint, changes?: Partial<PointDraft>) => void;
   updateDraft: (changes: Partial<PointDraft>) => void;
   closeDraft: () => void;
@@ -37,7 +37,7 @@ export function usePointDraft(session: Session, pointCount: number): PointDrafti
     setDraft((previousDraft) => previousDraft && { ...previousDraft, ...changes });
   }
 
-  function placeDraft(pixel: Point): void {
+  function positionDraft(pixel: Point): void {
     if (draft) return updateDraft(pixel);
     const radiusPx = getDefaultSpotRadiusPx(session, pixel);
     setDraft({
@@ -69,5 +69,5 @@ export function usePointDraft(session: Session, pointCount: number): PointDrafti
     });
   }
 
-  return { draft, placeDraft, editPoint, updateDraft, closeDraft: () => setDraft(null) };
+  return { draft, positionDraft, editPoint, updateDraft, closeDraft: () => setDraft(null) };
 }

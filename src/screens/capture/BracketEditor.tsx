@@ -20,7 +20,7 @@ import { Overlay } from '../../ui/Overlay';
 import { Column, layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { Bracket } from '../../workflows/capture/captureState';
-import { ExposureLadder } from './ExposureLadder';
+import { ExposureSteps } from './ExposureSteps';
 
 interface BracketEditorProps {
   bracket: Bracket | null;
@@ -51,7 +51,7 @@ export function BracketEditor({ bracket, lens, onClose }: BracketEditorProps): R
         </Text>
       </Column>
       {shortfall !== null && <Banner icon={TriangleAlert} message={shortfall} />}
-      <ExposureLadder exposuresSec={exposuresSec} />
+      <ExposureSteps exposuresSec={exposuresSec} />
       <Stepper
         label="Shortest time"
         value={formatShutter(exposuresSec[0]!, locale)}

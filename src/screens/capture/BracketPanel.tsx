@@ -11,7 +11,7 @@ import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { getCurrentFrameNumber, type CaptureState } from '../../workflows/capture/captureState';
-import { ExposureLadder } from './ExposureLadder';
+import { ExposureSteps } from './ExposureSteps';
 
 interface BracketPanelProps {
   state: CaptureState;
@@ -46,7 +46,7 @@ export function BracketPanel({ state, lens, onEdit }: BracketPanelProps): ReactE
           />
         )}
       </Row>
-      <ExposureLadder
+      <ExposureSteps
         exposuresSec={activity.phase === 'metering' ? null : (bracket?.exposuresSec ?? null)}
         completedFrameCount={activity.phase === 'capturing' ? activity.completedFrameCount : undefined}
         placeholder={activity.phase === 'metering' ? '' : 'Tap Meter to see the exposures first'}

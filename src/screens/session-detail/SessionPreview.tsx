@@ -12,12 +12,12 @@ import { colors, radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { getPreviewPaths } from '../../workflows/storagePaths';
 
-const WINDOW_HEIGHT_SHARE = 0.42;
+const WINDOW_HEIGHT_FRACTION = 0.42;
 
 /** The tone-mapped HDR, which opens Analysis, or the middle frame until there is one. */
 export function SessionPreview({ session }: { session: Session }): ReactElement {
   const frameUri = useUnmergedPreview(session, 'full');
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
 
   if (session.state !== 'ready') {
     return (

@@ -6,7 +6,7 @@ import { getScaleColor, type ColorScale } from '../../domain/colorScale';
 import { colors, radii, spacing } from '../../ui/tokens';
 
 const ASPECT_RATIO = 4 / 3;
-const WINDOW_HEIGHT_SHARE = 0.23;
+const WINDOW_HEIGHT_FRACTION = 0.23;
 const COLOR_SCALE: ColorScale = { ramp: 'inferno', scale: 'log', min: 10, max: 5000 };
 
 /** The surfaces of a daylit room in a 240×180 view box, back to front. */
@@ -28,7 +28,7 @@ const SURFACES = [
 ];
 
 export function RoomIllustration(): ReactElement {
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={height * ASPECT_RATIO} height={height} viewBox="0 0 240 180">

@@ -2,8 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { RenameDialog } from '../../components/RenameDialog';
-import { useRuntime } from '../../components/RuntimeContext';
+import { RenameRegionDialog } from '../../components/regions/RenameRegionDialog';
 import { RangeDialog } from '../../components/scale/RangeDialog';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SCALE_TOOL, SHAPE_TOOLS, ToolBar, type ToolOption } from '../../components/tools/ToolBar';
@@ -77,7 +76,6 @@ function getChartHeight({ isLandscape, isCompact, sheet }: ToolLayoutState): num
 }
 
 function WorkspaceDialog({ workspace }: { workspace: SeriesWorkspaceState }): ReactElement | null {
-  const { store } = useRuntime();
   const { series, scale, dialog, setDialog } = workspace;
   const closeDialog = (): void => setDialog(null);
 
@@ -87,14 +85,7 @@ function WorkspaceDialog({ workspace }: { workspace: SeriesWorkspaceState }): Re
     case 'export':
       return <SeriesExportDialog series={series} colorScale={scale.colorScale} onClose={closeDialog} />;
     case 'rename':
-      return (
-        <RenameDialog
-          title="Rename region"
-          initialName={dialog.region.name}
-          onSave={(name) => store.updateRecord('regions', dialog.region.id, { name })}
-          onClose={closeDialog}
-        />
-      );
+      return <RenameRegionDialog region={dialog.region} onClose={closeDialog} />;
     default:
       return null;
   }

@@ -70,8 +70,8 @@ export class SharedCamera {
   }
 
   private updateCamera(): Promise<void> {
-    const update = (): Promise<void> => this.applyRequiredLens();
-    this.latestUpdate = this.latestUpdate.then(update, update);
+    const applyLens = (): Promise<void> => this.applyRequiredLens();
+    this.latestUpdate = this.latestUpdate.then(applyLens, applyLens);
     return this.latestUpdate;
   }
 

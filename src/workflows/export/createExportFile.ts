@@ -14,8 +14,8 @@ const EXPORTS_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
 /** On Android, the receiving app reads the file after the share sheet has closed. */
 export const EXPORT_RETENTION_MS = 15 * 60_000;
 
-/** The steps' share of the progress; archiving takes the rest. */
-const STEPS_PROGRESS_SHARE = 0.7;
+/** The steps' fraction of the progress; archiving takes the rest. */
+const STEPS_PROGRESS_FRACTION = 0.7;
 
 const MIME_TYPES: Record<string, string> = {
   csv: 'text/csv',
@@ -57,14 +57,14 @@ export async function createExportFile(
   const contentDirectory = `${workDirectory}/content`;
   try {
     await fileSystem.createDirectory(contentDirectory);
-    await runSteps(steps, contentDirectory, createSubtask(options, 0, STEPS_PROGRESS_SHARE));
+    await runSteps(steps, contentDirectory, createSubtask(options, 0, STEPS_PROGRESS_FRACTION));
 
     const [firstEntry, ...otherEntries] = await fileSystem.listDirectory(contentDirectory);
     if (firstEntry?.isDirectory === false && otherEntries.length === 0) {
       return await moveToExports(fileSystem, `${contentDirectory}/${firstEntry.name}`, firstEntry.name);
     }
     const archivePath = `${workDirectory}/archive.zip`;
-    const archiveOptions = createSubtask(options, STEPS_PROGRESS_SHARE, 1);
+    const archiveOptions = createSubtask(options, STEPS_PROGRESS_FRACTION, 1);
     await zipArchiver.createArchive(contentDirectory, archivePath, archiveOptions);
     return await moveToExports(fileSystem, archivePath, archiveName);
   } finally {

@@ -57,7 +57,7 @@ export async function commitSessions(
   }
 }
 
-/** Once the directory is in place, a launch can recover the records from its session.json. */
+/** Once the directory is moved, a launch can recover the records from its session.json. */
 async function commitSession(
   { services: { fileSystem }, store }: WorkflowContext,
   { directory, records: stagedRecords }: StagedSession,

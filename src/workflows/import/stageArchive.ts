@@ -14,8 +14,8 @@ import { listPortableFiles } from '../sessions/sessionFiles';
 import { COVERAGE_FILE, FRAMES_DIRECTORY, getFrameFile, HDR_FILE } from '../storagePaths';
 import type { StagedImport, StagedSession } from './commitSessions';
 
-/** The extraction's share of the progress; checking the sessions takes the rest. */
-const EXTRACTION_PROGRESS_SHARE = 0.7;
+/** The extraction's fraction of the progress; checking the sessions takes the rest. */
+const EXTRACTION_PROGRESS_FRACTION = 0.7;
 
 /** Extracts an archive and stages every session in it, at any depth. Other files are ignored. */
 export async function stageArchive(
@@ -28,14 +28,14 @@ export async function stageArchive(
   await checkAvailableBytes(fileSystem, validateArchiveEntries(await zipArchiver.listEntries(file.path)));
   const contentDirectory = `${stagingDirectory}/content`;
   await fileSystem.createDirectory(stagingDirectory);
-  const extractionOptions = createSubtask(options, 0, EXTRACTION_PROGRESS_SHARE);
+  const extractionOptions = createSubtask(options, 0, EXTRACTION_PROGRESS_FRACTION);
   await zipArchiver.extractArchive(file.path, contentDirectory, extractionOptions);
   await fileSystem.remove(file.path);
 
   // The extracted names are searched rather than the entries, because archives do not agree on an encoding.
   const filePaths = await listFilesRecursively(fileSystem, contentDirectory);
   const sessionFilePaths = filePaths.filter((path) => path.endsWith(`/${SESSION_FILE_NAME}`));
-  const { onProgress, signal } = createSubtask(options, EXTRACTION_PROGRESS_SHARE, 1);
+  const { onProgress, signal } = createSubtask(options, EXTRACTION_PROGRESS_FRACTION, 1);
   const staged: StagedImport = { sessions: [], timeLapses: [] };
   for (const [index, path] of sessionFilePaths.entries()) {
     throwIfAborted(signal);

@@ -21,8 +21,8 @@ import {
 
 type MergedSession = Session & { hdrPath: string };
 
-/** The merge's share of the progress; previews take the rest. */
-const MERGE_PROGRESS_SHARE = 0.8;
+/** The merge's fraction of the progress; previews take the rest. */
+const MERGE_PROGRESS_FRACTION = 0.8;
 
 /**
  * Takes a session from stored frames, or from a stored HDR, to `ready`.
@@ -58,8 +58,12 @@ async function buildImages(
       if (!isFileDamaged(error) || !hasOriginals(session)) throw error;
     }
   }
-  const mergedSession = await mergeFrames(context, session, createSubtask(options, 0, MERGE_PROGRESS_SHARE));
-  return renderPreviews(context, mergedSession, createSubtask(options, MERGE_PROGRESS_SHARE, 1));
+  const mergedSession = await mergeFrames(
+    context,
+    session,
+    createSubtask(options, 0, MERGE_PROGRESS_FRACTION),
+  );
+  return renderPreviews(context, mergedSession, createSubtask(options, MERGE_PROGRESS_FRACTION, 1));
 }
 
 async function mergeFrames(

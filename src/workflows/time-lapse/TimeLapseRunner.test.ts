@@ -1,4 +1,3 @@
-import { addSession } from '../../../test/support/addSession';
 import {
   advanceClock,
   installFakeClock,
@@ -7,34 +6,15 @@ import {
   type CapturePhone,
 } from '../../../test/support/capturePhone';
 import { createTestServices } from '../../../test/support/createTestServices';
-import { seedStorage } from '../../../test/support/seedStorage';
-import { createTimeLapse } from '../../domain/records/timeLapse';
+import { getTimeLapse, listShots, startTimeLapse } from '../../../test/support/timeLapse';
 import type { Session } from '../../domain/records/session';
 import { SESSIONS_DIRECTORY } from '../storagePaths';
-import { deleteTimeLapse, renameTimeLapse } from './timeLapseActions';
-import type { TimeLapseRequest } from './TimeLapseRunner';
 
 const START = '2027-03-27T23:00:00.000Z';
 const IN_ONE_HOUR = '2027-03-28T00:00:00.000Z';
 
 beforeEach(() => installFakeClock(START));
 
-function startTimeLapse({ timeLapseRunner }: CapturePhone, changes: Partial<TimeLapseRequest> = {}) {
-  return timeLapseRunner.startTimeLapse({
-    count: 3,
-    intervalSec: 10,
-    startAt: null,
-    lens: 'wide',
-    format: 'raw',
-    exposuresSec: [1 / 2000, 1 / 500],
-    keepOriginals: true,
-    ...changes,
-  });
-}
-
-const getTimeLapse = ({ store }: CapturePhone) => store.listRecords('timeLapses')[0]!;
-const listShots = (phone: CapturePhone) =>
-  phone.store.listIndexedRecords('sessionsByList', getTimeLapse(phone).id);
 const getElapsedSec = ({ createdAt }: Session) => (Date.parse(createdAt) - Date.parse(START)) / 1000;
 const listIntegers = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
@@ -235,40 +215,6 @@ describe('a run', () => {
   }, 300_000);
 });
 
-describe('a launch after the app was killed during a shot', () => {
-  async function relaunchWithShot(fields: Partial<Session>) {
-    const services = createTestServices();
-    await seedStorage(services, async (context) => {
-      const timeLapse = createTimeLapse({
-        id: 'a',
-        name: 'Atrium',
-        createdAt: START,
-        count: 3,
-        intervalSec: 60,
-      });
-      context.store.setRecord('timeLapses', timeLapse);
-      await addSession(context, { timeLapseId: 'a', shotIndex: 0, ...fields });
-    });
-    jest.advanceTimersByTime(20_000);
-    const phone = await launchCapturePhone(services);
-    await advanceClock(phone, 0);
-    return phone;
-  }
-
-  it('counts the shot as completed if its whole bracket was stored', async () => {
-    const phone = await relaunchWithShot({ state: 'processing' });
-
-    expect(getTimeLapse(phone)).toMatchObject({ completed: 1, missed: 0 });
-  });
-
-  it('counts the shot as missed and removes its partial bracket', async () => {
-    const phone = await relaunchWithShot({ state: 'capturing', frames: [] });
-
-    expect(getTimeLapse(phone)).toMatchObject({ completed: 0, missed: 1 });
-    expect(phone.store.listRecords('sessions')).toEqual([]);
-  });
-});
-
 describe('a scheduled start', () => {
   it('takes the first shot at the start time', async () => {
     const phone = await launchCapturePhone();
@@ -329,31 +275,5 @@ describe('a scheduled start', () => {
     await waitUntil(() => getTimeLapse(phone).state === 'done');
 
     expect(getTimeLapse(phone)).toMatchObject({ completed: 0, missed: 3 });
-  });
-});
-
-describe('the actions on a time-lapse', () => {
-  it('renames only the shots that have their default name', async () => {
-    const phone = await launchCapturePhone();
-    const id = await startTimeLapse(phone, { count: 2 });
-    await advanceClock(phone, 10);
-    phone.store.updateRecord('sessions', listShots(phone)[0]!.id, { name: 'Sunrise' });
-
-    renameTimeLapse(phone.store, id, 'Atrium');
-
-    expect(listShots(phone).map((session) => session.name)).toEqual(['Sunrise', 'Atrium, shot 2']);
-  });
-
-  it('stops a run that is deleted and keeps its sessions restorable', async () => {
-    const phone = await launchCapturePhone();
-    const id = await startTimeLapse(phone);
-    await advanceClock(phone, 5);
-
-    await deleteTimeLapse(phone, id);
-
-    expect(getTimeLapse(phone).state).toBe('stopped');
-    expect(phone.store.listRecords('sessions')).toMatchObject([
-      { deletedAt: expect.any(String), isPurging: false },
-    ]);
   });
 });

@@ -65,8 +65,7 @@ export class WatchRemote {
   private stopCapture(): void {
     const { capture, timeLapseRunner } = this.context;
     capture.stopCapture();
-    // Only cancelling the reminder can reject, after the time-lapse has stopped.
-    if (this.runningTimeLapse) timeLapseRunner.stopTimeLapse(this.runningTimeLapse.id).catch(() => undefined);
+    if (this.runningTimeLapse) void timeLapseRunner.stopTimeLapse(this.runningTimeLapse.id);
   }
 
   private handleCaptureChange(

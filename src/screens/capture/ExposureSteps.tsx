@@ -12,22 +12,22 @@ const SHORTEST_STEP_OPACITY = 0.35;
 /** With more steps than this, the labels need a smaller font. */
 const MAX_FULL_SIZE_STEP_COUNT = 7;
 
-interface ExposureLadderProps {
+interface ExposureStepsProps {
   /** Null shows empty steps above `placeholder`. */
   exposuresSec: number[] | null;
-  /** Turns the ladder into a progress bar. */
+  /** Turns the steps into a progress bar. */
   completedFrameCount?: number;
   placeholder?: string;
 }
 
 /** One step per frame, brighter for a longer exposure, labelled with its shutter time. */
-export function ExposureLadder({
+export function ExposureSteps({
   exposuresSec,
   completedFrameCount,
   placeholder,
-}: ExposureLadderProps): ReactElement {
+}: ExposureStepsProps): ReactElement {
   const locale = useLocale();
-  if (exposuresSec === null) return <EmptyLadder message={placeholder} />;
+  if (exposuresSec === null) return <EmptySteps message={placeholder} />;
 
   const labels = exposuresSec.map((exposureSec) => formatShutter(exposureSec, locale));
   const accessibilityProps: ViewProps =
@@ -72,9 +72,9 @@ export function ExposureLadder({
   );
 }
 
-function EmptyLadder({ message }: { message: string | undefined }): ReactElement {
+function EmptySteps({ message }: { message: string | undefined }): ReactElement {
   return (
-    <View style={styles.emptyLadder}>
+    <View style={styles.emptySteps}>
       <View style={styles.steps}>
         {Array.from({ length: PLACEHOLDER_STEP_COUNT }, (_, index) => (
           <View key={index} style={[styles.step, styles.bar]} />
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
   currentBar: { backgroundColor: colors.text },
   label: { minWidth: 38, fontSize: 11 },
   denseLabel: { minWidth: 22, fontSize: 10, letterSpacing: -0.3 },
-  emptyLadder: { gap: 6 },
+  emptySteps: { gap: 6 },
   message: { minHeight: 16 },
 });
