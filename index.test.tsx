@@ -50,7 +50,7 @@ describe('the phone entry point, after one capture', () => {
     await pressButton('Shutter');
     await screen.findByText('Estimated');
     await screen.unmount();
-  }, 180_000);
+  });
 
   it('lists the ready session at the next launch', async () => {
     await launchApp();

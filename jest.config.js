@@ -34,7 +34,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a screen test transforms much of React Native before its first render.
+  testTimeout: 300_000,
   projects: [
     {
       ...sharedConfig,

@@ -6,8 +6,6 @@ import { startRuntime } from './runtime';
 import { purgeSessions } from './sessions/purgeSessions';
 import { deleteSessions, retryProcessing } from './sessions/sessionActions';
 
-const SCENARIO_TIMEOUT_MS = 300_000;
-
 function countFrameFiles({ sessionFiles }) {
   return sessionFiles.filter((path) => path.endsWith('.dng')).length;
 }
@@ -29,61 +27,45 @@ describe.each(['failure', 'kill'] as const)('the launch after a %s at each write
     return outcomes;
   }
 
-  it(
-    'of a capture keeps every frame that a session lists',
-    async () => {
-      const outcomes = await runScenario({ run: ({ capture }) => capture.captureBracket() });
+  it('of a capture keeps every frame that a session lists', async () => {
+    const outcomes = await runScenario({ run: ({ capture }) => capture.captureBracket() });
 
-      for (const { sessions, sessionFiles } of outcomes) {
-        const framePaths = sessions.flatMap(({ id, frames }) =>
-          frames.map(({ path }) => `sessions/${id}/${path}`),
-        );
-        expect(sessionFiles).toEqual(expect.arrayContaining(framePaths));
-      }
-    },
-    SCENARIO_TIMEOUT_MS,
-  );
-
-  it(
-    'of processing keeps the originals',
-    async () => {
-      const outcomes = await runScenario(createProcessingScenario(true));
-
-      expect(outcomes.filter((outcome) => countFrameFiles(outcome) !== 5)).toEqual([]);
-    },
-    SCENARIO_TIMEOUT_MS,
-  );
-
-  it(
-    'of processing without kept originals has the frames or the HDR',
-    async () => {
-      const outcomes = await runScenario(createProcessingScenario(false));
-
-      const hasHdr = ({ sessions, sessionFiles }) =>
-        sessionFiles.includes(`sessions/desk/${sessions[0].hdrPath}`);
-      expect(outcomes.filter((outcome) => countFrameFiles(outcome) !== 5 && !hasHdr(outcome))).toEqual([]);
-    },
-    SCENARIO_TIMEOUT_MS,
-  );
-
-  it(
-    'of a deletion has the whole session or none of it',
-    async () => {
-      const outcomes = await runScenario({
-        prepare: (runtime) => addSession(runtime, { id: 'desk' }),
-        run: async (runtime) => {
-          deleteSessions(runtime.store, ['desk']);
-          await runtime.store.flushChanges();
-          await purgeSessions(runtime, ['desk']);
-        },
-      });
-
-      expect(outcomes.filter((outcome) => countFrameFiles(outcome) !== 5 * outcome.sessions.length)).toEqual(
-        [],
+    for (const { sessions, sessionFiles } of outcomes) {
+      const framePaths = sessions.flatMap(({ id, frames }) =>
+        frames.map(({ path }) => `sessions/${id}/${path}`),
       );
-    },
-    SCENARIO_TIMEOUT_MS,
-  );
+      expect(sessionFiles).toEqual(expect.arrayContaining(framePaths));
+    }
+  });
+
+  it('of processing keeps the originals', async () => {
+    const outcomes = await runScenario(createProcessingScenario(true));
+
+    expect(outcomes.filter((outcome) => countFrameFiles(outcome) !== 5)).toEqual([]);
+  });
+
+  it('of processing without kept originals has the frames or the HDR', async () => {
+    const outcomes = await runScenario(createProcessingScenario(false));
+
+    const hasHdr = ({ sessions, sessionFiles }) =>
+      sessionFiles.includes(`sessions/desk/${sessions[0].hdrPath}`);
+    expect(outcomes.filter((outcome) => countFrameFiles(outcome) !== 5 && !hasHdr(outcome))).toEqual([]);
+  });
+
+  it('of a deletion has the whole session or none of it', async () => {
+    const outcomes = await runScenario({
+      prepare: (runtime) => addSession(runtime, { id: 'desk' }),
+      run: async (runtime) => {
+        deleteSessions(runtime.store, ['desk']);
+        await runtime.store.flushChanges();
+        await purgeSessions(runtime, ['desk']);
+      },
+    });
+
+    expect(outcomes.filter((outcome) => countFrameFiles(outcome) !== 5 * outcome.sessions.length)).toEqual(
+      [],
+    );
+  });
 });
 
 describe('startRuntime', () => {

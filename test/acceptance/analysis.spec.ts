@@ -55,7 +55,7 @@ function getStat(page: Page, label: string, value: string) {
   return page.getByLabel(`${label}: ${value}`, { exact: true });
 }
 
-test('check 6: tapping a pixel of an uncalibrated session shows its value as estimated', async ({
+test('acceptance check 6: tapping a pixel of an uncalibrated session shows its value as estimated', async ({
   app,
   touch,
 }) => {
@@ -67,7 +67,7 @@ test('check 6: tapping a pixel of an uncalibrated session shows its value as est
   await expect(analysis.readout.getByText('estimated')).toBeVisible();
 });
 
-test('check 8: Viridis on a log scale recolors the histogram and legend, and the markers match min and max', async ({
+test('acceptance check 8: Viridis on a log scale recolors the histogram and legend, and the markers match min and max', async ({
   app,
   page,
   touch,
@@ -106,7 +106,7 @@ test('check 8: Viridis on a log scale recolors the histogram and legend, and the
   }
 });
 
-test('check 9: a polygon of four vertices shows statistics and a histogram, and deleting it empties the list', async ({
+test('acceptance check 9: a polygon of four vertices shows statistics and a histogram, and deleting it empties the list', async ({
   app,
   page,
   touch,

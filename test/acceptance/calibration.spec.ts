@@ -24,7 +24,7 @@ async function readMeanCdm2(page) {
   return readNumber(page.getByLabel(/^Mean:/));
 }
 
-test('check 7: three meter points show k, R² and errors, and the readout becomes calibrated', async ({
+test('acceptance check 7: three meter points show k, R² and errors, and the readout becomes calibrated', async ({
   page,
   map,
 }) => {

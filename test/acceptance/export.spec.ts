@@ -17,7 +17,7 @@ function listRowColors(png: PNG, y: number) {
   return [...new Set(Array.from({ length: png.width }, (_, x) => getColor(png, x, y)))];
 }
 
-test('check 12: an uncalibrated session cannot export a calibrated HDR, and shares a PNG with legend', async ({
+test('acceptance check 12: an uncalibrated session cannot export a calibrated HDR, and shares a PNG with legend', async ({
   app,
   page,
 }) => {

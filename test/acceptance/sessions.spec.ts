@@ -6,14 +6,17 @@ async function chooseAction(page, sessionName, action) {
   await page.getByRole('menuitem', { name: action }).tap();
 }
 
-test('check 1: a fresh install shows the empty state with a Capture button', async ({ app, page }) => {
+test('acceptance check 1: a fresh install shows the empty state with a Capture button', async ({
+  app,
+  page,
+}) => {
   await app.open();
 
   await expect(page.getByRole('heading', { name: 'No sessions yet' })).toBeVisible();
   await expect(getButton(page, 'Capture')).toBeVisible();
 });
 
-test('check 10: Retry makes a session ready after a processing error', async ({ app, page }) => {
+test('acceptance check 10: Retry makes a session ready after a processing error', async ({ app, page }) => {
   await app.addSession({ name: 'Atrium', state: 'processing', frameSize: 'tiny' });
   await app.open({ faults: { isProcessingFailing: true } });
   await getRow(page, 'Atrium').tap();

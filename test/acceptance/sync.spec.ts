@@ -5,7 +5,7 @@ import { updateSettings } from '../../src/store/queries';
 import { enableSync, removeCloudDirectories } from './support/cloudDrive';
 import { expect, test } from './support/fixtures';
 
-test('11: a session whose directory is removed from the cloud drive is gone after reopening the app', async ({
+test('acceptance check 11: a session whose directory is removed from the cloud drive is removed after reopening the app', async ({
   app,
   page,
 }) => {

@@ -1,12 +1,16 @@
-import { expect, test } from './support/fixtures';
+import { expect, getButton, test } from './support/fixtures';
 import { fillSchedule, openTimeLapseSetup } from './support/timeLapse';
 
-test('acceptance check 4: a count of 1000 is refused with the range 2–999', async ({ app, page }) => {
+/** Opens the app, fills in Time-lapse setup and taps Start. */
+async function submitSchedule(app, schedule) {
   await app.open({ camera: { frameSize: 'tiny' } });
-  await openTimeLapseSetup(page);
-  await fillSchedule(page, { count: '1000', minutes: '1' });
+  await openTimeLapseSetup(app.page);
+  await fillSchedule(app.page, schedule);
+  await getButton(app.page, 'Start').tap();
+}
 
-  await page.getByRole('button', { name: 'Start', exact: true }).tap();
+test('acceptance check 4: a count of 1000 is refused with the range 2–999', async ({ app, page }) => {
+  await submitSchedule(app, { count: '1000', minutes: '1' });
 
   await expect(page.getByRole('alert').filter({ hasText: '2–999' })).toBeVisible();
   await expect(page.getByText('Correct the marked value to start.')).toBeVisible();
@@ -16,11 +20,7 @@ test('acceptance check 5: three shots at 10 s give three sessions and a time-lap
   app,
   page,
 }) => {
-  await app.open({ camera: { frameSize: 'tiny' } });
-  await openTimeLapseSetup(page);
-  await fillSchedule(page, { count: '3', seconds: '10' });
-
-  await page.getByRole('button', { name: 'Start', exact: true }).tap();
+  await submitSchedule(app, { count: '3', seconds: '10' });
 
   await expect(page.getByRole('timer')).toContainText('Done', { timeout: 60_000 });
   await expect(page.getByLabel('Completed: 3 of 3')).toBeVisible();
@@ -29,11 +29,7 @@ test('acceptance check 5: three shots at 10 s give three sessions and a time-lap
 });
 
 test('does not start with an interval that is too short for the bracket', async ({ app, page }) => {
-  await app.open({ camera: { frameSize: 'tiny' } });
-  await openTimeLapseSetup(page);
-  await fillSchedule(page, { seconds: '1' });
-
-  await page.getByRole('button', { name: 'Start', exact: true }).tap();
+  await submitSchedule(app, { seconds: '1' });
 
   await expect(page.getByRole('alert')).toContainText(/Too short for this bracket. Use at least \d s/);
   await expect(page.getByText('Correct the marked value to start.')).toBeVisible();
@@ -43,10 +39,7 @@ test('a running time-lapse is one row in Sessions after a relaunch and leads bac
   app,
   page,
 }) => {
-  await app.open({ camera: { frameSize: 'tiny' } });
-  await openTimeLapseSetup(page);
-  await fillSchedule(page, { hours: '1' });
-  await page.getByRole('button', { name: 'Start', exact: true }).tap();
+  await submitSchedule(app, { hours: '1' });
   await page.getByLabel('Completed: 1 of 3').waitFor();
 
   await app.relaunch();
@@ -60,10 +53,7 @@ test('deleting a running time-lapse moves its sessions to Recently deleted and r
   app,
   page,
 }) => {
-  await app.open({ camera: { frameSize: 'tiny' } });
-  await openTimeLapseSetup(page);
-  await fillSchedule(page, { hours: '1' });
-  await page.getByRole('button', { name: 'Start', exact: true }).tap();
+  await submitSchedule(app, { hours: '1' });
   await page.getByLabel('Completed: 1 of 3').waitFor();
   await page.getByRole('button', { name: 'Close' }).tap();
 

@@ -7,7 +7,7 @@ jest.mock(
 );
 
 // Screens wait for real files, the database and the engine.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 120_000 });
 
 // The query cache's five-minute timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
