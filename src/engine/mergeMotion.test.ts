@@ -93,6 +93,18 @@ describe('alignment', () => {
     });
   });
 
+  it('takes no error from a frame that is too clipped to measure its exposure and motion', async () => {
+    const scene = createTexturedScene(700, 5, 2);
+    const frames = { 4: { shiftX: -1, shiftY: 0.4, rotationDeg: -0.5, exposureFactor: 1.15 } };
+
+    const merged = await mergeScene(scene, { ...size, exposuresSec, frames, layout: 'android' });
+
+    const darkRatios = listPixels({ x: 0, y: 0, ...size })
+      .filter(({ x, y }) => scene(x + 0.5, y + 0.5) < 100)
+      .map(({ x, y }) => merged.getLuminance(x, y) / scene(x + 0.5, y + 0.5));
+    expect(computeRelativeError(computeMean(darkRatios), 1)).toBeLessThan(0.02);
+  });
+
   it('keeps the identity for aligned frames, some nearly black or white', async () => {
     const merged = await mergeScene(background, {
       ...size,
@@ -114,6 +126,30 @@ describe('alignment', () => {
     const merged = await mergeScene(blinds, { ...size, exposuresSec });
 
     expect(computeMaxErrorPx(merged, [])).toBe(0);
+  });
+});
+
+describe('sharp 1000:1 edges in a hand-held bracket', () => {
+  const windowArea = { x: 101, y: 64, width: 117, height: 96 };
+
+  function mergeWindow(wallCdm2: number) {
+    return mergeScene(
+      addRectangle(createTexturedScene(wallCdm2, 0.3), windowArea, 1000 * wallCdm2),
+      handHeld,
+    );
+  }
+
+  it.each([1, 10])('make no pixel much darker than a wall of %d cd/m²', async (wallCdm2) => {
+    const merged = await mergeWindow(wallCdm2);
+
+    const luminances = merged.getLuminances({ x: 90, y: 50, width: 140, height: 120 });
+    expect(Math.min(...luminances)).toBeGreaterThan(0.4 * wallCdm2);
+  });
+
+  it('make no pixel much brighter than the window', async () => {
+    const merged = await mergeWindow(10);
+
+    expect(Math.max(...merged.getLuminances(windowArea))).toBeLessThan(1.2 * 10_000);
   });
 });
 
@@ -169,6 +205,20 @@ describe('ghost removal', () => {
 
     const personPixelCount = merged.getLuminances(path).filter((cdm2) => cdm2 < 30).length;
     expect(computeRelativeError(personPixelCount, 40 * path.height)).toBeLessThan(0.05);
+  });
+
+  it('keeps the noise of a single frame out of a dark person in front of a bright wall', async () => {
+    const merged = await mergeWalkingPerson(20, 10, { noise: { shot: 1.7e-4, read: 1.7e-7 } });
+
+    expect(countBlendedPixels(merged, 20)).toBeLessThan(0.01 * path.width * path.height);
+  });
+
+  it('makes no pixel of a person black who is below the noise of the selected frame', async () => {
+    const personCdm2 = 0.3;
+
+    const merged = await mergeWalkingPerson(personCdm2, 55);
+
+    expect(Math.min(...merged.getLuminances(path))).toBeGreaterThan(personCdm2 / 10);
   });
 
   it('does not align the frames to a moving person', async () => {
