@@ -95,3 +95,8 @@ body > div[style*='safe-area-inset'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser scrolls a view with hidden overflow to reveal an element, which would displace the sheet. A phone does not. */
+#root div:has([aria-label='Tool panel']) {
+  overflow: clip !important;
+}

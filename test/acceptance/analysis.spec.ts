@@ -284,3 +284,13 @@ test('a session with a missing overview shows its map after a repair', async ({ 
 
   await expect(page.getByRole('img', { name: 'False-color map' })).toBeVisible();
 });
+
+test('scrolling a tool into view does not move the sheet', async ({ app, page, touch }) => {
+  await openScene(app, touch);
+  const tab = page.getByRole('tab', { name: 'Line' });
+  const expectedPosition = await getPointInside(tab);
+
+  await tab.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+
+  expect(await getPointInside(tab)).toEqual(expectedPosition);
+});
